@@ -1,0 +1,3 @@
+export * from './calendarDate.js';
+export * from './duration.js';
+export * from './eventTime.js';
