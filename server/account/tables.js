@@ -1,0 +1,22 @@
+import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { boolean, doublePrecision, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const users = pgTable('users', {
+	id: uuid().primaryKey().defaultRandom(),
+	authSubject: text().notNull().unique('users_auth_subject_unique'),
+	createdAt: timestamp({ withTimezone: true }).notNull(),
+	suspendedUntil: timestamp({ withTimezone: true }),
+	displayName: text(),
+	onboardingCompleted: boolean().notNull().default(DEFAULT_PROFILE.onboardingCompleted),
+	guidelinesAccepted: boolean().notNull().default(DEFAULT_PROFILE.guidelinesAccepted),
+	theme: text().notNull().default(DEFAULT_PROFILE.theme),
+	migraineMode: boolean().notNull().default(DEFAULT_PROFILE.migraineMode),
+	textScale: doublePrecision().notNull().default(DEFAULT_PROFILE.textScale),
+	reducedMotion: boolean().notNull().default(DEFAULT_PROFILE.reducedMotion),
+	handedness: text().notNull().default(DEFAULT_PROFILE.handedness),
+	cycleTracking: boolean().notNull().default(DEFAULT_PROFILE.cycleTracking),
+	replyNotify: boolean().notNull().default(DEFAULT_PROFILE.replyNotify),
+	locationEnabled: boolean().notNull().default(DEFAULT_PROFILE.locationEnabled),
+	locationLat: doublePrecision(),
+	locationLon: doublePrecision(),
+});

@@ -1,0 +1,20 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"suspended_until" timestamp with time zone,
+	"display_name" text,
+	"onboarding_completed" boolean DEFAULT false NOT NULL,
+	"guidelines_accepted" boolean DEFAULT false NOT NULL,
+	"theme" text DEFAULT 'dark' NOT NULL,
+	"migraine_mode" boolean DEFAULT false NOT NULL,
+	"text_scale" double precision DEFAULT 1 NOT NULL,
+	"reduced_motion" boolean DEFAULT false NOT NULL,
+	"handedness" text DEFAULT 'right' NOT NULL,
+	"cycle_tracking" boolean DEFAULT false NOT NULL,
+	"reply_notify" boolean DEFAULT true NOT NULL,
+	"location_enabled" boolean DEFAULT false NOT NULL,
+	"location_lat" double precision,
+	"location_lon" double precision,
+	CONSTRAINT "users_auth_subject_unique" UNIQUE("auth_subject")
+);
