@@ -1,0 +1,96 @@
+import { toEpochMs } from '@fernshade/core/time';
+import { sql } from 'drizzle-orm';
+import { splitIntoBatches } from '@/lib/collections';
+import { records, syncQueue } from './tables';
+
+export const SQL_BATCH_SIZE = 500;
+
+/** The `endMs` of an attack in progress: it overlaps every later range. */
+export const OPEN_END_MS = 8_640_000_000_000_000;
+
+const START_FIELDS = {
+	attack: 'startAt',
+	painPoint: 'at',
+	medicationDose: 'takenAt',
+	earlySign: 'at',
+	pressureReading: 'observedAt',
+	noticeDismissal: 'dismissedAt',
+};
+
+/**
+ * Returns the value by which a date is indexed in `startMs`: its midnight in UTC.
+ *
+ * @param {string} date - `YYYY-MM-DD`
+ * @returns {number}
+ */
+export function getDateIndexMs(date) {
+	return toEpochMs(`${date}T00:00:00Z`);
+}
+
+function getStartMs(record) {
+	if (record.type in START_FIELDS) return toEpochMs(record[START_FIELDS[record.type]]);
+	const date = record.date ?? record.startDate;
+	return date ? getDateIndexMs(date) : 0;
+}
+
+function getEndMs(record) {
+	if (record.type !== 'attack') return null;
+	return record.endAt ? toEpochMs(record.endAt) : OPEN_END_MS;
+}
+
+function toRow(record) {
+	return {
+		id: record.id,
+		type: record.type,
+		updatedAt: record.updatedAt,
+		body: record,
+		startMs: record.deleted ? null : getStartMs(record),
+		endMs: record.deleted ? null : getEndMs(record),
+		attackId: record.attackId ?? null,
+	};
+}
+
+/**
+ * Inserts or replaces validated records as they are, without queueing them for sync.
+ *
+ * @param {object} transaction - A Drizzle transaction.
+ * @param {object[]} recordList - Records with their `type`.
+ * @returns {Promise<void>}
+ */
+export async function upsertRecords(transaction, recordList) {
+	for (const batch of splitIntoBatches(recordList, SQL_BATCH_SIZE)) {
+		await transaction
+			.insert(records)
+			.values(batch.map(toRow))
+			.onConflictDoUpdate({
+				target: records.id,
+				set: {
+					type: sql`excluded.type`,
+					updatedAt: sql`excluded.updated_at`,
+					body: sql`excluded.body`,
+					startMs: sql`excluded.start_ms`,
+					endMs: sql`excluded.end_ms`,
+					attackId: sql`excluded.attack_id`,
+				},
+			});
+	}
+}
+
+/**
+ * Queues record versions for the next push, replacing earlier entries and their rejections.
+ *
+ * @param {object} transaction - A Drizzle transaction.
+ * @param {{ id: string, updatedAt: string }[]} recordList
+ * @returns {Promise<void>}
+ */
+export async function enqueueRecords(transaction, recordList) {
+	for (const batch of splitIntoBatches(recordList, SQL_BATCH_SIZE)) {
+		await transaction
+			.insert(syncQueue)
+			.values(batch.map(({ id, updatedAt }) => ({ recordId: id, updatedAt })))
+			.onConflictDoUpdate({
+				target: syncQueue.recordId,
+				set: { updatedAt: sql`excluded.updated_at`, rejection: null },
+			});
+	}
+}

@@ -1,0 +1,50 @@
+import { createTrackingLog } from '@fernshade/core/schemas';
+import { DAY_MS } from '@fernshade/core/time';
+import { isNotNull, sql } from 'drizzle-orm';
+import { selectRecords } from './recordRepository';
+import { getDateIndexMs } from './recordRows';
+import { records } from './tables';
+
+/** One day for any UTC offset, and one for the 24-hour early-sign and pressure windows. */
+const MARGIN_MS = 2 * DAY_MS;
+
+const ENTRY_TYPES = ['attack', 'medicationDose', 'earlySign', 'attackFreeDay'];
+
+/**
+ * Loads, by index, a log on which `core/` computes the same figures for a date range as on the
+ * whole log: the entries in and near the range, the children of its attacks, every cycle entry and
+ * medication, and the first entries of the whole log, which tell when logging began.
+ *
+ * @param {object} reader
+ * @param {{ startDate: string, endDate: string, includePressure?: boolean }} range - Inclusive.
+ * @returns {Promise<object>} A tracking log, each array oldest first.
+ */
+export async function loadTrackingLog(reader, { startDate, endDate, includePressure = false }) {
+	const startMs = getDateIndexMs(startDate) - MARGIN_MS;
+	const endMs = getDateIndexMs(endDate) + DAY_MS + MARGIN_MS;
+	const rangedTypes = includePressure ? [...ENTRY_TYPES, 'pressureReading'] : ENTRY_TYPES;
+
+	const attackIds = sql`select id from records where end_ms >= ${startMs} and start_ms <= ${endMs}`;
+	const rowIdQueries = [
+		sql`select rowid from records where id in (${attackIds})`,
+		sql`select rowid from records where attack_id in (${attackIds})`,
+		sql`select rowid from records where type in ${rangedTypes} and start_ms between ${startMs} and ${endMs}`,
+		sql`select rowid from records where type in ('cycleEntry', 'medication') and start_ms is not null`,
+		...ENTRY_TYPES.map(
+			(type) => sql`select rowid from records where type = ${type} and start_ms <=
+				(select min(start_ms) + ${MARGIN_MS} from records where type = ${type})`,
+		),
+	];
+	const condition = sql`rowid in (${sql.join(rowIdQueries, sql` union all `)})`;
+	return createTrackingLog(await selectRecords(reader, condition));
+}
+
+/**
+ * Loads every live record. Only export needs this.
+ *
+ * @param {object} reader
+ * @returns {Promise<object>} A tracking log, each array oldest first.
+ */
+export async function loadWholeTrackingLog(reader) {
+	return createTrackingLog(await selectRecords(reader, isNotNull(records.startMs)));
+}

@@ -1,0 +1,7 @@
+module.exports = {
+	dialect: 'sqlite',
+	driver: 'expo',
+	casing: 'snake_case',
+	schema: './database/tables.js',
+	out: './database/migrations',
+};

@@ -1,0 +1,37 @@
+// Packages that publish ES modules, Flow or JSX.
+const UNTRANSPILED_PACKAGES = [
+	'@?react-native',
+	'@?expo',
+	'@notifee',
+	'@rn-primitives',
+	'@shopify/flash-list',
+	'lucide-react-native',
+	'nativewind',
+	'standard-navigation',
+	'uuid',
+];
+
+function createProject(platform) {
+	const { transform } = require(`jest-expo/${platform}/jest-preset`);
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ['<rootDir>/**/__tests__/*.test.{js,jsx}'],
+		moduleNameMapper: {
+			'\\.css$': '<rootDir>/testing/emptyStylesheet.js',
+			'^@/(.*)$': '<rootDir>/$1',
+		},
+		transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+		transformIgnorePatterns: [
+			`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+			'/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+		],
+	};
+}
+
+module.exports = {
+	projects: ['ios', 'android'].map(createProject),
+	// The first render transpiles React Native when the cache is cold.
+	testTimeout: 180_000,
+	watchman: false,
+};

@@ -1,0 +1,1 @@
+// Jest does not run Tailwind, so stylesheet imports resolve to this empty module.
