@@ -1,3 +1,4 @@
+export * from './community.js';
 export * from './fields.js';
 export * from './issues.js';
 export * from './profile.js';
