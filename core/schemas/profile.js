@@ -43,3 +43,11 @@ export const profileChangesSchema = z.partial(
 		locationLon: z.nullable(longitudeSchema),
 	}),
 );
+
+export const DELETION_CONFIRMATION = 'DELETE';
+
+/** The body of `DELETE /me`. */
+export const accountDeletionSchema = z.object({
+	confirmation: z.literal(DELETION_CONFIRMATION),
+	shouldDeletePostBodies: z.prefault(z.boolean(), false),
+});

@@ -1,11 +1,22 @@
 import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
-import { boolean, doublePrecision, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+	bigint,
+	boolean,
+	doublePrecision,
+	integer,
+	pgTable,
+	text,
+	timestamp,
+	uuid,
+} from 'drizzle-orm/pg-core';
 
 export const users = pgTable('users', {
 	id: uuid().primaryKey().defaultRandom(),
 	authSubject: text().notNull().unique('users_auth_subject_unique'),
 	createdAt: timestamp({ withTimezone: true }).notNull(),
 	suspendedUntil: timestamp({ withTimezone: true }),
+	syncRevision: bigint({ mode: 'number' }).notNull().default(0),
+	recordCount: integer().notNull().default(0),
 	displayName: text(),
 	onboardingCompleted: boolean().notNull().default(DEFAULT_PROFILE.onboardingCompleted),
 	guidelinesAccepted: boolean().notNull().default(DEFAULT_PROFILE.guidelinesAccepted),

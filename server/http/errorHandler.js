@@ -1,6 +1,13 @@
+import { isDatabaseUnavailable } from '../database/isDatabaseUnavailable.js';
 import { HttpError } from './HttpError.js';
 
-function toHttpError(error) {
+/**
+ * Maps any error to the one that the client gets. An unexpected error reveals no detail.
+ *
+ * @param {Error} error
+ * @returns {HttpError}
+ */
+export function toHttpError(error) {
 	if (error instanceof HttpError) return error;
 	if (error.status === 413) {
 		return new HttpError(413, 'payload_too_large', `Request body exceeds ${error.limit} bytes`);
@@ -8,20 +15,22 @@ function toHttpError(error) {
 	if (error.status >= 400 && error.status < 500) {
 		return new HttpError(error.status, 'invalid_request', 'Request body or URL is malformed');
 	}
+	if (isDatabaseUnavailable(error)) {
+		return new HttpError(503, 'service_unavailable', 'The database is unavailable');
+	}
 	return new HttpError(500, 'internal_error', 'Internal server error');
 }
 
 /**
  * Creates the Express middleware that turns every error into a JSON response.
  *
- * @param {{ logger: import('pino').Logger }} dependencies
+ * @param {{ logger: import('pino').Logger }} services
  * @returns {import('express').ErrorRequestHandler}
  */
 export function createErrorHandler({ logger }) {
 	return (error, _request, response, _next) => {
 		const { status, code, message, details, headers } = toHttpError(error);
-		// Drizzle's error messages quote query parameters, so only the name and code are logged.
-		if (status >= 500) logger.error({ name: error.name, code: error.cause?.code }, message);
+		if (status >= 500) logger.error({ error }, message);
 		response
 			.status(status)
 			.set(headers)

@@ -1,0 +1,11 @@
+import { HOUR_MS } from '@fernshade/core/time';
+import { deleteExpiredRows } from './deleteExpiredRows.js';
+
+/**
+ * Each job's `run(services, { signal })` is called at start, and again every `intervalMs` if it has
+ * one. Every process runs every job, so a job must be safe to run concurrently.
+ */
+export const JOBS = [
+	// One line per job.
+	{ name: 'delete-expired-rows', intervalMs: HOUR_MS, run: deleteExpiredRows },
+];

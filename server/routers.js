@@ -1,0 +1,15 @@
+import { createAccountRouter } from './account/routes.js';
+import { createSignInRouter, createSignOutRouter } from './auth/routes.js';
+import { createHealthRouter } from './http/healthRouter.js';
+
+// Each entry is `(services) => Router`. Routers are mounted at the root and declare full paths.
+
+/** Routers that need no token. They parse their own request bodies. */
+export const PUBLIC_ROUTER_FACTORIES = [createHealthRouter, createSignInRouter];
+
+/** Routers that get `request.user`, `request.session` and a parsed JSON body. */
+export const MEMBER_ROUTER_FACTORIES = [
+	// One line per feature.
+	createSignOutRouter,
+	createAccountRouter,
+];

@@ -1,0 +1,4 @@
+export * from './startTestServer.js';
+export * from './testClient.js';
+export * from './testClock.js';
+export * from './testDatabase.js';
