@@ -29,8 +29,21 @@ function createProject(platform) {
 	};
 }
 
+/** Runs the platform-independent suites in `__tests__/integration/` once, without native mocks. */
+function createIntegrationProject() {
+	const { moduleNameMapper, transformIgnorePatterns } = createProject('ios');
+	return {
+		displayName: 'integration',
+		testMatch: ['<rootDir>/**/__tests__/integration/*.test.js'],
+		moduleNameMapper,
+		transformIgnorePatterns,
+		// Drizzle reads these globals for every SQL fragment, and global lookups are slow in Jest's VM.
+		sandboxInjectedGlobals: ['Array', 'Object'],
+	};
+}
+
 module.exports = {
-	projects: ['ios', 'android'].map(createProject),
+	projects: [...['ios', 'android'].map(createProject), createIntegrationProject()],
 	// The first render transpiles React Native when the cache is cold.
 	testTimeout: 180_000,
 	watchman: false,
