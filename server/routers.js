@@ -1,6 +1,7 @@
 import { createAccountRouter } from './account/routes.js';
 import { createSignInRouter, createSignOutRouter } from './auth/routes.js';
 import { createHealthRouter } from './http/healthRouter.js';
+import { createSyncRouter } from './sync/routes.js';
 
 // Each entry is `(services) => Router`. Routers are mounted at the root and declare full paths.
 
@@ -10,6 +11,7 @@ export const PUBLIC_ROUTER_FACTORIES = [createHealthRouter, createSignInRouter];
 /** Routers that get `request.user`, `request.session` and a parsed JSON body. */
 export const MEMBER_ROUTER_FACTORIES = [
 	// One line per feature.
+	createSyncRouter,
 	createSignOutRouter,
 	createAccountRouter,
 ];

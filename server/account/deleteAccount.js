@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { deleteSessions } from '../auth/sessionStore.js';
 import { sessions, signInCodes } from '../auth/tables.js';
+import { findUserForUpdate } from './queries.js';
 import { users } from './tables.js';
 
 /**
@@ -21,11 +22,7 @@ export async function deleteAccount(transaction, { authSubject, shouldDeletePost
 	// Sign-in also locks the code before the user; the opposite order could deadlock.
 	await transaction.delete(signInCodes).where(eq(signInCodes.authSubject, authSubject));
 	// The lock waits for writes in flight and blocks new rows that would reference the user.
-	const [user] = await transaction
-		.select({ id: users.id })
-		.from(users)
-		.where(eq(users.authSubject, authSubject))
-		.for('update');
+	const user = await findUserForUpdate(transaction, authSubject);
 	if (!user) return [];
 
 	for (const runStep of DELETION_STEPS) {

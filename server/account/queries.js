@@ -2,6 +2,22 @@ import { eq } from 'drizzle-orm';
 import { users } from './tables.js';
 
 /**
+ * Finds a user and locks the row until the end of the transaction, if `executor` is one.
+ *
+ * @param {object} executor - The database or a transaction.
+ * @param {string} authSubject
+ * @returns {Promise<object | undefined>} The row of `users`.
+ */
+export async function findUserForUpdate(executor, authSubject) {
+	const [user] = await executor
+		.select()
+		.from(users)
+		.where(eq(users.authSubject, authSubject))
+		.for('update');
+	return user;
+}
+
+/**
  * Returns the user with `authSubject`, creating it on the first sign-in.
  *
  * @param {object} executor - The database or a transaction.

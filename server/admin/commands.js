@@ -1,4 +1,5 @@
 import { rotateSecretCommand } from '../keyring/commands.js';
+import { rotateSyncEpochCommand } from '../sync/commands.js';
 
 /**
  * The operator's commands. Each is `{ name, usage?, description, options?, allowPositionals?, run }`,
@@ -7,5 +8,6 @@ import { rotateSecretCommand } from '../keyring/commands.js';
  */
 export const ADMIN_COMMANDS = [
 	// One line per command.
+	rotateSyncEpochCommand,
 	rotateSecretCommand,
 ];

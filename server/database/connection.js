@@ -1,14 +1,35 @@
 import { userInfo } from 'node:os';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { isDatabaseUnavailable } from './isDatabaseUnavailable.js';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 8000;
+const QUERY_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 // pg reads its default user name from USER, which containers and service managers may not set.
 pg.defaults.user ??= userInfo().username;
 
+const createDrizzle = (client) => drizzle({ client, casing: 'snake_case' });
+
+// Drizzle's pooled transaction never releases its connection if BEGIN fails, so outages would
+// exhaust the pool.
+async function runTransaction(pool, callback, config) {
+	const client = await pool.connect();
+	let shouldDestroyClient = false;
+	try {
+		return await createDrizzle(client).transaction(callback, config);
+	} catch (error) {
+		shouldDestroyClient = isDatabaseUnavailable(error);
+		throw error;
+	} finally {
+		client.release(shouldDestroyClient);
+	}
+}
+
 /**
- * Creates a Drizzle database over a connection pool, which is `database.$client`.
+ * Creates a Drizzle database over a connection pool, which is `database.$client`. The pool
+ * replaces failed connections, so it recovers from an outage.
  *
  * @param {string} databaseUrl
  * @param {{ logger: import('pino').Logger }} options
@@ -18,8 +39,17 @@ export function connectDatabase(databaseUrl, { logger }) {
 	const pool = new pg.Pool({
 		connectionString: databaseUrl,
 		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+		query_timeout: QUERY_TIMEOUT_MS,
+		keepAlive: true,
+		keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
 	});
-	// The pool replaces the connection; without a listener the event would end the process.
-	pool.on('error', (error) => logger.warn({ code: error.code }, 'Idle database connection failed'));
-	return drizzle({ client: pool, casing: 'snake_case' });
+	// Without listeners these events would end the process. The pool reports idle connections only.
+	const logConnectionError = (error) => logger.warn({ error }, 'Database connection failed');
+	pool.on('error', logConnectionError);
+	pool.on('acquire', (client) => client.on('error', logConnectionError));
+	pool.on('release', (_error, client) => client.off('error', logConnectionError));
+
+	return Object.assign(createDrizzle(pool), {
+		transaction: (callback, config) => runTransaction(pool, callback, config),
+	});
 }

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, 'migrations');
 
@@ -11,12 +12,14 @@ const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, 'migrations');
  * @returns {Promise<void>}
  */
 export async function migrateDatabase(database) {
-	const client = await database.$client.connect();
+	// A migration, or the wait for another process's, may exceed the pool's query timeout.
+	const client = new pg.Client({ ...database.$client.options, query_timeout: 0 });
+	await client.connect();
 	try {
 		await client.query("select pg_advisory_lock(hashtext('fernshade_migrations'))");
 		await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
 	} finally {
-		// Destroying the connection releases the lock.
-		client.release(true);
+		// Closing the connection releases the lock.
+		await client.end();
 	}
 }

@@ -1,0 +1,36 @@
+import { MAX_PUSH_RECORD_COUNT, pushRequestSchema } from '@fernshade/core/schemas';
+import { Router } from 'express';
+import { HttpError } from '../http/HttpError.js';
+import { parseInput } from '../http/parseInput.js';
+import { parseCursor } from './cursor.js';
+import { pullRecords } from './pullRecords.js';
+import { pushRecords } from './pushRecords.js';
+
+/**
+ * Creates the routes that sync the signed-in member's tracking records.
+ *
+ * @param {object} services
+ * @returns {Router}
+ */
+export function createSyncRouter(services) {
+	const router = Router();
+
+	router.post('/sync/push', async ({ body, user, session }, response) => {
+		const { records } = parseInput(pushRequestSchema, body);
+		if (records.length > MAX_PUSH_RECORD_COUNT) {
+			const message = `records has ${records.length} entries; the maximum is ${MAX_PUSH_RECORD_COUNT}`;
+			throw new HttpError(413, 'payload_too_large', message);
+		}
+		const results = await pushRecords(services, user.id, records);
+		if (results.some(({ status }) => status === 'applied')) {
+			services.realtime.emitToUser(user.id, 'sync', {}, { exceptSessionId: session.id });
+		}
+		response.json({ results });
+	});
+
+	router.get('/sync/pull', async ({ query, user }, response) => {
+		response.json(await pullRecords(services, user, parseCursor(query.since)));
+	});
+
+	return router;
+}
