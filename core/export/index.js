@@ -1,0 +1,2 @@
+export { createCsvExportTask, serializeLogCsv } from './csvExport.js';
+export { createJsonExportTask, serializeLogJson } from './jsonExport.js';
