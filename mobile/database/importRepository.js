@@ -1,0 +1,90 @@
+import { planImport, SETTING_TYPES, summarizeImport } from '@fernshade/core/import';
+import { flattenTrackingLog } from '@fernshade/core/schemas';
+import { toEpochMs } from '@fernshade/core/time';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { splitIntoBatches } from '@/lib/collections';
+import { getStoredRecords, selectRecords } from './recordRepository';
+import { enqueueRecords, OPEN_END_MS, SQL_BATCH_SIZE, upsertRecords } from './recordRows';
+import { records } from './tables';
+
+/** @typedef {ReturnType<typeof summarizeImport> & { skippedRows: object[] }} ImportReport */
+
+const listIds = (recordList) => recordList.map(({ id }) => id);
+
+const createReport = ({ entries, skippedRows }) => ({ ...summarizeImport(entries), skippedRows });
+
+async function loadImportPlan(reader, { trackingLog, skippedRows }) {
+	const importedRecords = flattenTrackingLog(trackingLog);
+	const ongoingAttacks = await selectRecords(reader, eq(records.endMs, OPEN_END_MS));
+	const plan = planImport(importedRecords, {
+		recordsById: await getStoredRecords(reader, listIds(importedRecords)),
+		settingRecords: await selectRecords(
+			reader,
+			and(inArray(records.type, SETTING_TYPES), isNotNull(records.startMs)),
+		),
+		ongoingAttackIds: listIds(ongoingAttacks),
+	});
+	return { entries: plan.entries, skippedRows: [...plan.skippedRows, ...skippedRows] };
+}
+
+async function saveRecords(transaction, recordList) {
+	await upsertRecords(transaction, recordList);
+	await enqueueRecords(transaction, recordList);
+}
+
+function createNewVersion(record, previous, now) {
+	const updatedMs = Math.max(toEpochMs(now), toEpochMs(previous.updatedAt) + 1);
+	return { ...record, updatedAt: new Date(updatedMs).toISOString() };
+}
+
+// A record keeps the file's `updatedAt`, so it loses to a later edit that has not synced yet. Only
+// a record that must supersede a tombstone or an equal version becomes a new write.
+function getImportedVersion({ record, storedRecord }, now) {
+	const isNewWrite = storedRecord?.deleted || storedRecord?.updatedAt === record.updatedAt;
+	return isNewWrite ? createNewVersion(record, storedRecord, now) : record;
+}
+
+async function revertChanges({ transaction, now }, changes) {
+	const currentRecords = await getStoredRecords(
+		transaction,
+		changes.map(({ record }) => record.id),
+	);
+	const revertedRecords = changes.map(({ record: { type, id }, storedRecord }) =>
+		createNewVersion(storedRecord ?? { type, id, deleted: true }, currentRecords.get(id), now),
+	);
+	await saveRecords(transaction, revertedRecords);
+}
+
+/**
+ * Reports what `writeImport` would do, without writing.
+ *
+ * @param {object} reader
+ * @param {{ trackingLog: object, skippedRows: object[] }} parsedImport - From `parseImportText`.
+ * @returns {Promise<ImportReport>}
+ */
+export async function previewImport(reader, parsedImport) {
+	return createReport(await loadImportPlan(reader, parsedImport));
+}
+
+/**
+ * Writes the records that are missing, deleted or older on the device, and queues them for sync.
+ * The plan is made inside the transaction, so changes since the preview are respected. Undoing the
+ * write returns each of these records to its earlier state.
+ *
+ * @param {import('./recordWriter').RecordWriter} writer
+ * @param {{ trackingLog: object, skippedRows: object[] }} parsedImport - From `parseImportText`.
+ * @param {{ onProgress?: (progress: number) => void }} [options] - Progress is from 0 to 1.
+ * @returns {Promise<ImportReport>}
+ */
+export async function writeImport(writer, parsedImport, { onProgress } = {}) {
+	const plan = await loadImportPlan(writer.transaction, parsedImport);
+	const changes = plan.entries.filter(({ effect }) => effect !== 'unchanged');
+	const versions = changes.map((change) => getImportedVersion(change, writer.now));
+	const batches = splitIntoBatches(versions, SQL_BATCH_SIZE);
+	for (const [index, batch] of batches.entries()) {
+		await saveRecords(writer.transaction, batch);
+		onProgress?.((index + 1) / batches.length);
+	}
+	writer.undoSteps.unshift((undoWriter) => revertChanges(undoWriter, changes));
+	return createReport(plan);
+}
