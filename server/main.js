@@ -7,6 +7,7 @@ import { JOBS } from './jobs/jobs.js';
 import { startJobs } from './jobs/startJobs.js';
 import { createLogger } from './logging/createLogger.js';
 import { exitWithError } from './logging/exitWithError.js';
+import { PushGateway } from './notifications/PushGateway.js';
 import { createRealtime } from './realtime/createRealtime.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -23,6 +24,7 @@ async function startServer() {
 		database,
 		realtime,
 		mailer: createSmtpMailer(config),
+		pushGateway: new PushGateway({ database, realtime, clock }),
 		clock,
 		logger,
 		config,

@@ -1,6 +1,9 @@
 import { createAccountRouter } from './account/routes.js';
 import { createSignInRouter, createSignOutRouter } from './auth/routes.js';
+import { createCommunityRouter } from './community/routes.js';
 import { createHealthRouter } from './http/healthRouter.js';
+import { createModerationRouter } from './moderation/routes.js';
+import { createNotificationRouter } from './notifications/routes.js';
 import { createSyncRouter } from './sync/routes.js';
 
 // Each entry is `(services) => Router`. Routers are mounted at the root and declare full paths.
@@ -14,4 +17,7 @@ export const MEMBER_ROUTER_FACTORIES = [
 	createSyncRouter,
 	createSignOutRouter,
 	createAccountRouter,
+	createCommunityRouter,
+	createModerationRouter,
+	createNotificationRouter,
 ];

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { deleteSessions } from '../auth/sessionStore.js';
 import { sessions, signInCodes } from '../auth/tables.js';
+import { eraseCommunityRecords } from '../community/eraseCommunityRecords.js';
 import { findUserForUpdate } from './queries.js';
 import { users } from './tables.js';
 
@@ -8,7 +9,7 @@ import { users } from './tables.js';
  * Work that a foreign key's ON DELETE action cannot express. Each step is called as
  * `step(transaction, { userId, shouldDeletePostBodies })` before the user's row is deleted.
  */
-const DELETION_STEPS = [];
+const DELETION_STEPS = [eraseCommunityRecords];
 
 /**
  * Deletes an account and, through foreign keys, every row that it owns. An unknown `authSubject`

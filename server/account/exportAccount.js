@@ -1,3 +1,4 @@
+import { exportCommunityRecords } from '../community/exportCommunityRecords.js';
 import { serializeUser } from './serializeUser.js';
 
 /**
@@ -11,5 +12,6 @@ export async function exportAccount(services, user) {
 	return {
 		exportedAt: new Date(services.clock.now()).toISOString(),
 		profile: await serializeUser(services, user),
+		...(await exportCommunityRecords(services.database, user.id)),
 	};
 }

@@ -1,4 +1,5 @@
 import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { getModeratorSpaceIds } from '../moderation/moderatorQueries.js';
 
 /**
  * Builds the user object that its own member receives.
@@ -13,7 +14,7 @@ export async function serializeUser(services, user) {
 		...Object.fromEntries(Object.keys(DEFAULT_PROFILE).map((key) => [key, user[key]])),
 		createdAt: user.createdAt.toISOString(),
 		suspendedUntil: user.suspendedUntil?.toISOString() ?? null,
-		moderatorSpaceIds: [],
+		moderatorSpaceIds: await getModeratorSpaceIds(services.database, user.id),
 		supportEmail: services.config.supportEmail,
 	};
 }

@@ -1,4 +1,6 @@
+import { createSpaceCommand } from '../community/commands.js';
 import { rotateSecretCommand } from '../keyring/commands.js';
+import { grantModeratorCommand, revokeModeratorCommand } from '../moderation/commands.js';
 import { rotateSyncEpochCommand } from '../sync/commands.js';
 
 /**
@@ -9,5 +11,8 @@ import { rotateSyncEpochCommand } from '../sync/commands.js';
 export const ADMIN_COMMANDS = [
 	// One line per command.
 	rotateSyncEpochCommand,
+	grantModeratorCommand,
+	revokeModeratorCommand,
+	createSpaceCommand,
 	rotateSecretCommand,
 ];

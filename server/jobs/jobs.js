@@ -1,4 +1,6 @@
 import { HOUR_MS } from '@fernshade/core/time';
+import { logUnmoderatedSpaces } from '../moderation/moderatorQueries.js';
+import { deleteExpiredPushRows } from '../notifications/pushQueries.js';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
 
 /**
@@ -8,4 +10,6 @@ import { deleteExpiredRows } from './deleteExpiredRows.js';
 export const JOBS = [
 	// One line per job.
 	{ name: 'delete-expired-rows', intervalMs: HOUR_MS, run: deleteExpiredRows },
+	{ name: 'delete-expired-push-rows', intervalMs: HOUR_MS, run: deleteExpiredPushRows },
+	{ name: 'log-unmoderated-spaces', run: logUnmoderatedSpaces },
 ];

@@ -1,3 +1,4 @@
+export * from './community.js';
 export * from './startTestServer.js';
 export * from './testClient.js';
 export * from './testClock.js';

@@ -2,6 +2,7 @@ import { createServer } from '../createServer.js';
 import { connectDatabase } from '../database/connection.js';
 import { migrateDatabase } from '../database/migrateDatabase.js';
 import { createLogger } from '../logging/createLogger.js';
+import { PushGateway } from '../notifications/PushGateway.js';
 import { createRealtime } from '../realtime/createRealtime.js';
 import { createMember } from './createMember.js';
 import { createMemoryMailer } from './memoryMailer.js';
@@ -46,6 +47,7 @@ export async function startTestServer({
 		database,
 		realtime,
 		mailer: createMemoryMailer(),
+		pushGateway: new PushGateway({ database, realtime, clock }),
 		clock,
 		logger,
 		config: { ...TEST_CONFIG, ...config },
