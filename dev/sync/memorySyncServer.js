@@ -61,7 +61,7 @@ export function createMemorySyncServer({ pageSize = 1000, maxRecordCount = 500_0
 
 	function handlePull(account, since) {
 		const cursor = CURSOR_PATTERN.exec(since || `${epoch}:0`)?.groups;
-		if (!cursor) return createErrorResponse(400, 'invalid_cursor', 'since is not a cursor');
+		if (!cursor) return createErrorResponse(400, 'invalid_request', 'since is not a cursor');
 		if (cursor.epoch !== epoch) {
 			return createErrorResponse(409, 'epoch_changed', 'since belongs to an earlier epoch');
 		}

@@ -1,10 +1,10 @@
-import { createMemorySyncServer } from '@fernshade/dev/sync/memorySyncServer';
 import fc from 'fast-check';
+import { describeEachServer } from '@/testing/sync/describeEachServer';
 import { runScenario, scenarioArbitrary } from '@/testing/sync/simulation';
 
 const SEED = Number(process.env.SYNC_SIMULATION_SEED ?? 1);
-const MEMORY_RUN_COUNT = Number(process.env.SYNC_SIMULATION_RUNS ?? 200);
-const TIMEOUT_MS = MEMORY_RUN_COUNT * 1000;
+const RUN_COUNTS = { memory: Number(process.env.SYNC_SIMULATION_RUNS ?? 200), postgres: 20 };
+const TIMEOUT_PER_RUN_MS = 10_000;
 
 function listLatestVersions(versions, id) {
 	const recordVersions = versions.filter((version) => version.id === id);
@@ -32,10 +32,14 @@ function assertConvergence(getServer, runCount) {
 	return fc.assert(property, { seed: SEED, numRuns: runCount });
 }
 
-describe('three devices under random faults', () => {
-	it(
-		`converge on the latest versions in ${MEMORY_RUN_COUNT} runs on the in-memory server`,
-		() => assertConvergence(() => createMemorySyncServer({ pageSize: 2 }), MEMORY_RUN_COUNT),
-		TIMEOUT_MS,
-	);
-});
+describeEachServer(
+	(getServer, serverType) => {
+		const runCount = RUN_COUNTS[serverType];
+		it(
+			`converges on the latest versions in ${runCount} runs of three devices`,
+			() => assertConvergence(getServer, runCount),
+			runCount * TIMEOUT_PER_RUN_MS,
+		);
+	},
+	{ pageSize: 2 },
+);
