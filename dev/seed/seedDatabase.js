@@ -1,6 +1,7 @@
 import { flattenTrackingLog } from '@fernshade/core/schemas';
 import { toEventTime } from '@fernshade/core/time';
 import { generateTrackingLog } from './generateTrackingLog.js';
+import { seedCommunity } from './seedCommunity.js';
 import { seedMember } from './seedMember.js';
 import { TEST_LOGINS } from './testLogins.js';
 
@@ -16,6 +17,7 @@ async function seedTestLogins(services) {
 const SEED_STEPS = [
 	// One line per step.
 	seedTestLogins,
+	seedCommunity,
 ];
 
 /**

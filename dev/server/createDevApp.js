@@ -2,6 +2,7 @@ import {
 	codeRequestSchema,
 	displayNameSchema,
 	emailSchema,
+	idSchema,
 	profileChangesSchema,
 } from '@fernshade/core/schemas';
 import { createErrorHandler } from '@fernshade/server/http/errorHandler.js';
@@ -21,6 +22,7 @@ const memberRequestSchema = z.partial(
 		email: emailSchema,
 		profile: z.extend(profileChangesSchema, { displayName: z.nullish(displayNameSchema) }),
 		records: z.array(z.unknown()),
+		isModerator: z.boolean(),
 	}),
 );
 
@@ -56,6 +58,11 @@ export function createDevApp(services, handleProductionRequest) {
 		const latestCode = mailer.findLatestCode(email);
 		if (!latestCode) throw new HttpError(404, 'not_found', `No code was sent to ${email}`);
 		response.json({ code: latestCode.code });
+	});
+
+	app.get('/dev/pushes', (request, response) => {
+		const { userId } = parseInput(z.object({ userId: idSchema }), request.query);
+		response.json({ items: services.pushGateway.getSends(userId) });
 	});
 
 	app.post('/dev/members', async (request, response) => {

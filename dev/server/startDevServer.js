@@ -4,11 +4,13 @@ import { migrateDatabase } from '@fernshade/server/database/migrateDatabase.js';
 import { JOBS } from '@fernshade/server/jobs/jobs.js';
 import { startJobs } from '@fernshade/server/jobs/startJobs.js';
 import { createLogger } from '@fernshade/server/logging/createLogger.js';
+import { PushGateway } from '@fernshade/server/notifications/PushGateway.js';
 import { createRealtime } from '@fernshade/server/realtime/createRealtime.js';
 import { createDatabaseIfMissing } from '@fernshade/server/testing/databaseAdministration.js';
 import { createMemoryMailer } from '@fernshade/server/testing/memoryMailer.js';
 import { seedDatabase } from '../seed/seedDatabase.js';
 import { createDevApp } from './createDevApp.js';
+import { FakePushGateway } from './FakePushGateway.js';
 
 const DEV_CONFIG = {
 	serverSecret: 'fernshade-development-secret-not-for-production',
@@ -41,6 +43,7 @@ export async function startDevServer({
 		database,
 		realtime,
 		mailer: createMemoryMailer(),
+		pushGateway: new FakePushGateway(new PushGateway({ database, realtime, clock })),
 		clock,
 		logger,
 		config: DEV_CONFIG,
