@@ -8,6 +8,18 @@ import { HttpError } from './http/HttpError.js';
 import { createRequestLogger } from './logging/requestLogger.js';
 import { MEMBER_ROUTER_FACTORIES, PUBLIC_ROUTER_FACTORIES } from './routers.js';
 
+const CONTENT_SECURITY_POLICY = {
+	useDefaults: false,
+	directives: {
+		defaultSrc: "'none'",
+		baseUri: "'none'",
+		formAction: "'self'",
+		frameAncestors: "'none'",
+		imgSrc: "'self'",
+		styleSrc: "'self'",
+	},
+};
+
 function disableCaching(_request, response, next) {
 	response.setHeader('Cache-Control', 'no-store');
 	next();
@@ -29,7 +41,11 @@ export function createApp(services) {
 	app.set('trust proxy', services.config.trustProxy);
 	app.disable('etag');
 
-	app.use(createRequestLogger(services), helmet(), disableCaching);
+	app.use(
+		createRequestLogger(services),
+		helmet({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }),
+		disableCaching,
+	);
 	app.use(createRouters(PUBLIC_ROUTER_FACTORIES));
 	app.use(createSessionMiddleware(services));
 	app.use('/sync/push', express.json({ limit: MAX_PUSH_BYTES }));

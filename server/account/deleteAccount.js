@@ -17,19 +17,20 @@ const DELETION_STEPS = [eraseCommunityRecords];
  *
  * @param {object} transaction
  * @param {{ authSubject: string, shouldDeletePostBodies: boolean }} options
- * @returns {Promise<string[]>} The ids of its sessions, to disconnect after the commit.
+ * @returns {Promise<{ isDeleted: boolean, sessionIds: string[] }>} The caller disconnects the
+ *   sessions' sockets after the commit.
  */
 export async function deleteAccount(transaction, { authSubject, shouldDeletePostBodies }) {
 	// Sign-in also locks the code before the user; the opposite order could deadlock.
 	await transaction.delete(signInCodes).where(eq(signInCodes.authSubject, authSubject));
 	// The lock waits for writes in flight and blocks new rows that would reference the user.
 	const user = await findUserForUpdate(transaction, authSubject);
-	if (!user) return [];
+	if (!user) return { isDeleted: false, sessionIds: [] };
 
 	for (const runStep of DELETION_STEPS) {
 		await runStep(transaction, { userId: user.id, shouldDeletePostBodies });
 	}
 	const sessionIds = await deleteSessions(transaction, eq(sessions.userId, user.id));
 	await transaction.delete(users).where(eq(users.id, user.id));
-	return sessionIds;
+	return { isDeleted: true, sessionIds };
 }

@@ -35,7 +35,7 @@ export function createAccountRouter(services) {
 	router.delete('/me', async (request, response) => {
 		const { shouldDeletePostBodies } = parseInput(accountDeletionSchema, request.body);
 		const { authSubject } = request.user;
-		const sessionIds = await database.transaction((transaction) =>
+		const { sessionIds } = await database.transaction((transaction) =>
 			deleteAccount(transaction, { authSubject, shouldDeletePostBodies }),
 		);
 		realtime.disconnectSessions(sessionIds);

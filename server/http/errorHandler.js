@@ -1,13 +1,7 @@
 import { isDatabaseUnavailable } from '../database/isDatabaseUnavailable.js';
 import { HttpError } from './HttpError.js';
 
-/**
- * Maps any error to the one that the client gets. An unexpected error reveals no detail.
- *
- * @param {Error} error
- * @returns {HttpError}
- */
-export function toHttpError(error) {
+function toHttpError(error) {
 	if (error instanceof HttpError) return error;
 	if (error.status === 413) {
 		return new HttpError(413, 'payload_too_large', `Request body exceeds ${error.limit} bytes`);
@@ -22,6 +16,19 @@ export function toHttpError(error) {
 }
 
 /**
+ * Maps any error to the one that the client gets, and logs it if the server is at fault.
+ *
+ * @param {import('pino').Logger} logger
+ * @param {Error} error
+ * @returns {HttpError} Without any detail of an unexpected error.
+ */
+export function reportError(logger, error) {
+	const httpError = toHttpError(error);
+	if (httpError.status >= 500) logger.error({ error }, httpError.message);
+	return httpError;
+}
+
+/**
  * Creates the Express middleware that turns every error into a JSON response.
  *
  * @param {{ logger: import('pino').Logger }} services
@@ -29,8 +36,7 @@ export function toHttpError(error) {
  */
 export function createErrorHandler({ logger }) {
 	return (error, _request, response, _next) => {
-		const { status, code, message, details, headers } = toHttpError(error);
-		if (status >= 500) logger.error({ error }, message);
+		const { status, code, message, details, headers } = reportError(logger, error);
 		response
 			.status(status)
 			.set(headers)

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { toHttpError } from '../http/errorHandler.js';
+import { reportError } from '../http/errorHandler.js';
 import { AdapterPool } from './adapterPool.js';
 
 // Clients send nothing but the handshake.
@@ -66,8 +66,7 @@ export async function createRealtime({ database, logger }) {
 					socket.data.rooms = [getUserRoom(user.id), getSessionRoom(session.id)];
 					next();
 				} catch (error) {
-					const { status, code } = toHttpError(error);
-					if (status >= 500) logger.error({ error }, 'Socket authentication failed');
+					const { code } = reportError(logger, error);
 					next(Object.assign(new Error(code), { data: { code } }));
 				}
 			});
