@@ -20,6 +20,14 @@ const CLEAN_FILE = createFile();
 const SPREADSHEET_VARIANTS = {
 	semicolons: createFile({ delimiter: ';', quotes: false }),
 	tabs: createFile({ delimiter: '\t', quotes: false }),
+	'tab-separated rows under the original header': createFile({ delimiter: '\t' }).replace(
+		/^"#".*$/m,
+		HEADERS.join(','),
+	),
+	'other unit spellings in headers': CLEAN_FILE.replace('(min)', '（minutes）').replace(
+		' (min)',
+		'',
+	),
 	'no quotes': createFile({ quotes: false }),
 	CRLF: CLEAN_FILE.replaceAll('\n', '\r\n'),
 	CR: CLEAN_FILE.replaceAll('\n', '\r'),

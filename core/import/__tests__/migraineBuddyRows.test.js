@@ -212,6 +212,7 @@ describe('parseImportText with Migraine Buddy rows', () => {
 		[{ 'Pain Level': '11' }, { reason: 'invalid_pain_level', value: '11' }],
 		[{ 'Pain Level': '4.5' }, { reason: 'invalid_pain_level', value: '4.5' }],
 		[{ Notes: 'n'.repeat(10_001) }, { reason: 'text_too_long', field: 'note', maximum: 10_000 }],
+		[{ Symptoms: 'a, '.repeat(30_000) }, { reason: 'text_too_long', maximum: 60_000 }],
 		[{ Notes: 'a\0b' }, { reason: 'invalid_record', field: 'note' }],
 		[{ Lasted: '05h 00m' }, { reason: 'duplicate_row', firstRowNumber: 5 }],
 	]) {

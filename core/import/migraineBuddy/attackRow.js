@@ -1,5 +1,5 @@
 import { getNameKey } from '../../catalogs/index.js';
-import { deriveRecordId, MAX_PAIN_LEVEL } from '../../schemas/index.js';
+import { deriveRecordId, MAX_NOTE_LENGTH, MAX_PAIN_LEVEL } from '../../schemas/index.js';
 import { toEpochMs } from '../../time/index.js';
 import { ImportError } from '../ImportError.js';
 import { validateRecord } from '../validateRecord.js';
@@ -9,6 +9,9 @@ import { parseAttackWindow } from './attackWindow.js';
 import { createCellError, parseInteger, parseList } from './cells.js';
 
 export const SOURCE = 'migraine_buddy';
+
+/** More than all fields of an attack can hold; a longer row is rejected without being parsed. */
+const MAX_ROW_LENGTH = 6 * MAX_NOTE_LENGTH;
 
 const MAPPED_HEADERS = [
 	'Started',
@@ -55,6 +58,18 @@ function createRecords({ startAt, endAt }, level, { fields, doses }) {
 	return records;
 }
 
+function checkRowShape({ cells, hasQuoteError }, columnCount, startCell) {
+	const rowText = cells.filter(Boolean).join(', ');
+	if (hasQuoteError) throw createCellError('unbalanced_quote', rowText);
+	if (cells.length > columnCount) throw createCellError('extra_cells', rowText);
+	if (!/\d/.test(startCell)) throw createCellError('not_an_attack', rowText);
+	if (rowText.includes('\uFFFD')) throw createCellError('unsupported_encoding', rowText);
+	if (rowText.length > MAX_ROW_LENGTH) {
+		const message = `Row has ${rowText.length} characters; the maximum is ${MAX_ROW_LENGTH}`;
+		throw new ImportError('text_too_long', message, { maximum: MAX_ROW_LENGTH });
+	}
+}
+
 function findColumnIndex(columnKeys, header) {
 	const index = columnKeys.indexOf(getColumnKey(header));
 	if (index === columnKeys.lastIndexOf(getColumnKey(header))) return index;
@@ -78,13 +93,10 @@ export function createRowParser(headers) {
 	const isUnmapped = (index) => index >= firstIndex && !KNOWN_COLUMN_KEYS.has(columnKeys[index]);
 	const readCell = (cells, header) => cells[indexesByHeader.get(header)] ?? '';
 
-	function parseRow({ cells, hasQuoteError }, options) {
+	function parseRow(row, options) {
+		const { cells } = row;
 		const getCell = (header) => readCell(cells, header);
-		const rowText = cells.filter(Boolean).join(', ');
-		if (hasQuoteError) throw createCellError('unbalanced_quote', rowText);
-		if (cells.length > headers.length) throw createCellError('extra_cells', rowText);
-		if (!/\d/.test(getCell('Started'))) throw createCellError('not_an_attack', rowText);
-		if (rowText.includes('\uFFFD')) throw createCellError('unsupported_encoding', rowText);
+		checkRowShape(row, headers.length, getCell('Started'));
 
 		const unmappedCells = cells.flatMap((cell, index) =>
 			cell !== '' && isUnmapped(index) ? [[headers[index], cell]] : [],

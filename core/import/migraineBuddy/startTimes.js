@@ -88,6 +88,17 @@ export function parseStart(text) {
 	};
 }
 
+/**
+ * Tells whether a cell is a date and time in at least one date order.
+ *
+ * @param {string} text
+ * @returns {boolean}
+ */
+export function isStartTime(text) {
+	const { dmy, mdy } = parseStart(text);
+	return dmy !== null || mdy !== null;
+}
+
 const formatDate = (wallClockMs) => new Date(wallClockMs).toISOString().slice(0, 10);
 
 /**
