@@ -95,6 +95,7 @@ export function getPostFields(post, viewerId) {
 			eq(reports.postId, post.id),
 			eq(reports.reporterId, viewerId),
 			eq(reports.state, 'open'),
+			eq(reports.reportedBody, post.body),
 		),
 	};
 }

@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { assertPostVisible } from '../community/postingRules.js';
 import { getStoredPost } from '../community/postQueries.js';
 import { reports } from './tables.js';
@@ -7,7 +7,8 @@ import { reports } from './tables.js';
 export const isReportOpen = sql`${reports.state} = 'open'`;
 
 /**
- * Opens a report with a copy of the post's text. A member's repeat only changes its reason.
+ * Opens a report with a copy of the post's text. Reporting the same text again only changes the
+ * reason; an edited text gets a report of its own.
  *
  * @param {object} database
  * @param {{ userId: string, postId: string, reason: string, now: Date }} parameters
@@ -17,14 +18,17 @@ export function createReport(database, { userId, postId, reason, now }) {
 	return database.transaction(async (transaction) => {
 		const post = await getStoredPost(transaction, postId, { shouldLock: true });
 		assertPostVisible(post);
+		const isRepeat = and(
+			isReportOpen,
+			eq(reports.postId, postId),
+			eq(reports.reporterId, userId),
+			eq(reports.reportedBody, post.body),
+		);
+		const { rowCount } = await transaction.update(reports).set({ reason }).where(isRepeat);
+		if (rowCount > 0) return;
 		await transaction
 			.insert(reports)
-			.values({ postId, reporterId: userId, reason, reportedBody: post.body, createdAt: now })
-			.onConflictDoUpdate({
-				target: [reports.postId, reports.reporterId],
-				targetWhere: isReportOpen,
-				set: { reason },
-			});
+			.values({ postId, reporterId: userId, reason, reportedBody: post.body, createdAt: now });
 	});
 }
 

@@ -1,6 +1,6 @@
 import { REPORT_REASONS } from '@fernshade/core/schemas';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, timestamp, uniqueIndex } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 import { createActorColumn, createPostColumn, createSequenceColumn } from '../community/tables.js';
 
 export const reports = pgTable(
@@ -19,7 +19,7 @@ export const reports = pgTable(
 		createdAt: timestamp({ withTimezone: true }).notNull(),
 	},
 	(table) => [
-		uniqueIndex('reports_open_index')
+		index('reports_open_index')
 			.on(table.postId, table.reporterId)
 			.where(sql`state = 'open'`),
 		index('reports_reporter_index').on(table.reporterId),
