@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { insertPost } from '../community/createPost.js';
 import { spaces } from '../community/tables.js';
 import { grantModerator } from '../moderation/moderatorQueries.js';
 
@@ -15,6 +16,7 @@ export async function createTestCommunity(server) {
 		.values({ name: `Space ${randomUUID()}`, description: '' })
 		.returning();
 	const spaceId = space.id;
+	const defaultFields = { spaceId, body: 'Some text', anonymous: false };
 
 	const addMember = (displayName, profile) =>
 		server.signIn({ profile: { displayName, guidelinesAccepted: true, ...profile } });
@@ -25,13 +27,23 @@ export async function createTestCommunity(server) {
 		return member;
 	}
 
-	const sendPost = (member, fields) =>
-		member.post('/posts', { spaceId, body: 'Some text', anonymous: false, ...fields });
+	const sendPost = (member, fields) => member.post('/posts', { ...defaultFields, ...fields });
 
 	async function publishPost(member, fields) {
 		const { status, body } = await sendPost(member, fields);
 		assert.equal(status, 201, JSON.stringify(body));
 		return body;
+	}
+
+	/** Stores posts without the rate limit, and returns their ids in order. */
+	async function insertPosts(member, { count, parentId = null }) {
+		const ids = Array.from({ length: count }, () => randomUUID());
+		const createdAt = new Date(server.clock.now());
+		const values = { ...defaultFields, parentId, authorId: member.user.id, createdAt };
+		await server.database.transaction(async (transaction) => {
+			for (const id of ids) await insertPost(transaction, { ...values, id });
+		});
+		return ids;
 	}
 
 	return {
@@ -44,6 +56,7 @@ export async function createTestCommunity(server) {
 		addModerator,
 		sendPost,
 		publishPost,
+		insertPosts,
 	};
 }
 
@@ -61,14 +74,27 @@ export async function getBody(client, path) {
 }
 
 /**
- * Gets the item ids on the first page of a list.
+ * Gets the items of every page of a list.
+ *
+ * @param {object} client
+ * @param {string} path
+ * @param {string} [cursor]
+ * @returns {Promise<object[]>}
+ */
+export async function getAllItems(client, path, cursor = '') {
+	const { items, nextCursor } = await getBody(client, `${path}?cursor=${cursor}`);
+	return nextCursor ? [...items, ...(await getAllItems(client, path, nextCursor))] : items;
+}
+
+/**
+ * Gets the item ids of every page of a list.
  *
  * @param {object} client
  * @param {string} path
  * @returns {Promise<string[]>}
  */
 export async function getItemIds(client, path) {
-	return (await getBody(client, path)).items.map(({ id }) => id);
+	return (await getAllItems(client, path)).map(({ id }) => id);
 }
 
 /**
