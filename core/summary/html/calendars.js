@@ -15,7 +15,7 @@ const SHADE_STYLES = {
 	mild: { fill: '#d9d9d9', stroke: '#b5b5b5', textColor: COLORS.text },
 	moderate: { fill: '#a3a3a3', stroke: '#a3a3a3', textColor: '#000' },
 	severe: { fill: '#404040', stroke: '#404040', textColor: '#fff' },
-	unrated: { fill: 'none', stroke: COLORS.text, strokeWidth: 1.2, textColor: COLORS.text },
+	unrated: { fill: 'none', stroke: COLORS.text, strokeWidth: 1, textColor: COLORS.text },
 	attack_free: { fill: 'none', stroke: '#c4c4c4', textColor: COLORS.text },
 	no_entry: { fill: 'none', stroke: '#8f8f8f', dashArray: '0.6 1.8', textColor: COLORS.muted },
 	future: { fill: 'none', stroke: 'none', textColor: '#767676' },
@@ -43,7 +43,7 @@ function renderCell(cell, dayIndex, weekIndex) {
 	const { textColor } = SHADE_STYLES[cell.shade];
 	const shapes = [
 		renderBox(cell.shade, CELL_WIDTH, CELL_HEIGHT),
-		cell.isFromUnendedAttack && html`<text x="2.9" y="8.4">*</text>`,
+		cell.isFromUnendedAttack && html`<text x="3.1" y="8">*</text>`,
 		html`<text x="${NUMBER_CENTER_X}" y="9.4">${cell.dayNumber}</text>`,
 		cell.hasAcuteMedication && html`<circle cx="${CELL_WIDTH - 3.6}" cy="6.6" r="1.8" />`,
 		cell.isPeriodDay && html`<path d="M${NUMBER_CENTER_X - 5} 10.7h10v1h-10z" />`,

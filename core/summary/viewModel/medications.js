@@ -78,6 +78,13 @@ export function buildMedicationTable({ medications }) {
 	};
 }
 
+function describePreventive({ name, strength, startDate, endDate }, { formatShortDate }) {
+	const label = formatMedication(name, strength ? [strength] : [], PREVENTIVE_WIDTH);
+	if (!endDate) return startDate ? `${label}, since ${formatShortDate(startDate)}` : label;
+	const prefix = startDate ? `${formatShortDate(startDate)} to` : 'until';
+	return `${label}, ${prefix} ${formatShortDate(endDate)}`;
+}
+
 /**
  * Builds a line of current preventives, and one of those stopped since the range began, if any.
  *
@@ -86,24 +93,15 @@ export function buildMedicationTable({ medications }) {
  * @returns {import('./types.js').PreventiveLine[]}
  */
 export function buildPreventives({ currentPreventives, stoppedPreventives }, formatters) {
-	const describePreventive = ({ name, strength }, preposition, date) =>
-		formatMedication(name, strength ? [strength] : [], PREVENTIVE_WIDTH) +
-		(date ? `, ${preposition} ${formatters.formatShortDate(date)}` : '');
-
-	function buildLine(key, singularLabel, entries, maxLineCount) {
+	function buildLine(key, singularLabel, preventives, maxLineCount) {
+		const entries = preventives.map((preventive) => describePreventive(preventive, formatters));
 		const label = entries.length === 1 ? singularLabel : `${singularLabel}s`;
 		const width = CONTENT_WIDTH - estimateWidth(`${label}: `);
 		const { text, lineCount } = fitList(entries, { width, maxLineCount, separator: '; ' });
 		return { key, label, text: text || 'none listed', lineCount };
 	}
 
-	const currentEntries = currentPreventives.map((entry) =>
-		describePreventive(entry, 'since', entry.startDate),
-	);
-	const stoppedEntries = stoppedPreventives.map((entry) =>
-		describePreventive(entry, 'until', entry.endDate),
-	);
-	const currentLine = buildLine('current', 'Current preventive', currentEntries, 2);
-	if (stoppedEntries.length === 0) return [currentLine];
-	return [currentLine, buildLine('stopped', 'Stopped preventive', stoppedEntries, 1)];
+	const currentLine = buildLine('current', 'Current preventive', currentPreventives, 2);
+	if (stoppedPreventives.length === 0) return [currentLine];
+	return [currentLine, buildLine('stopped', 'Stopped preventive', stoppedPreventives, 1)];
 }

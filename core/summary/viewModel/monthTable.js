@@ -28,8 +28,9 @@ function buildRows(statistics) {
 	const total = { ...statistics, hasEntries: months.some(({ hasEntries }) => hasEntries) };
 	const buildRow = (key, label, variant, getValue = (source) => source[key]) => {
 		const emptyValue = variant === 'primary' ? 'no entries' : NO_VALUE;
-		const values = months.map((month) => (month.hasEntries ? getValue(month) : emptyValue));
-		const totalValue = total.hasEntries ? getValue(total) : NO_VALUE;
+		const hasValue = ({ hasEntries }) => hasEntries || key === 'noEntryDayCount';
+		const values = months.map((month) => (hasValue(month) ? getValue(month) : emptyValue));
+		const totalValue = hasValue(total) ? getValue(total) : NO_VALUE;
 		return { key, label, variant, values: [...values, totalValue].map(String) };
 	};
 	const formatAttackDays = (source) =>
@@ -71,7 +72,7 @@ function describeUnendedDays(statistics) {
 }
 
 /**
- * Builds the table of day counts by month. A month without entries has no counts.
+ * Builds the table of day counts by month. A month without entries reads "no entries", not zero.
  *
  * @param {import('../../statistics/types.js').Statistics} statistics
  * @param {object} formatters - From `createDateFormatters`.

@@ -5,14 +5,15 @@ import { fitText } from './textFitting.js';
 
 /** The page has room for this many table rows, remarks, preventive lines and note lines together. */
 const SHARED_LINE_COUNT = 21;
+/** The height of the column beside the month table, in the same unit. */
+const SIDEBAR_LINE_COUNT = 8;
 const MAX_SECTION_LINE_COUNT = 6;
 const MAX_NOTE_COUNT = 4;
 const NOTE_WIDTH = CONTENT_WIDTH - 50;
 
 function countAvailableLines({ monthTable, medicationTable, preventives }) {
 	const usedLineCount =
-		monthTable.rows.length +
-		monthTable.remarks.length +
+		Math.max(SIDEBAR_LINE_COUNT, monthTable.rows.length + monthTable.remarks.length) +
 		medicationTable.rows.length +
 		preventives.reduce((sum, { lineCount }) => sum + lineCount, 0);
 	return Math.min(MAX_SECTION_LINE_COUNT, SHARED_LINE_COUNT - usedLineCount);

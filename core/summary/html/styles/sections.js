@@ -61,7 +61,8 @@ export const SECTION_STYLES = html`<style>
 		white-space: nowrap;
 	}
 	.heading {
-		gap: 6pt;
+		flex-wrap: wrap;
+		gap: 0 5pt;
 	}
 	.trailing {
 		margin-left: auto;
