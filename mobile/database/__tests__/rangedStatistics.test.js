@@ -29,7 +29,8 @@ const clusterArbitrary = fc.record({
 				'cycleEntry',
 				'medication',
 			),
-			hourOffset: fc.integer({ min: -60, max: 60 }),
+			// A local month can begin at -14 h and end at +12 h; the 24-hour windows reach further.
+			hourOffset: fc.constantFrom(-60, -38, -14, -1, 11, 35, 60),
 			offsetMinutes: fc.constantFrom(-720, 0, 345, 840),
 			durationHours: fc.constantFrom(1, 30, 100, 1500, null),
 			level: fc.nat(10),
