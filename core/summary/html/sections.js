@@ -51,12 +51,12 @@ function renderColumnHeader({ label, note }) {
 	return html`<th scope="col">${label}${note && html`<div class="secondary">${note}</div>`}</th>`;
 }
 
-function renderTable(table, className) {
+function renderTable(table, { className, labelLineCount }) {
 	if (table.emptyText) return renderSection(table);
 	const renderRow = ({ label, values, variant }) =>
 		html`<tr class="${variant}">
 			<th scope="row" colspan="${table.columns.length + 1 - values.length}">
-				${renderFittedText(label)}
+				${renderFittedText(label, labelLineCount)}
 			</th>
 			${values.map((value) => html`<td>${value}</td>`)}
 		</tr>`;
@@ -85,7 +85,7 @@ function renderCountList(list) {
 function renderOverview({ monthTable, activities, cycle }) {
 	return html`<div class="columns">
 		<section class="two-columns">
-			${renderTable(monthTable, 'months')}
+			${renderTable(monthTable, { className: 'months', labelLineCount: 2 })}
 			${monthTable.remarks.map((remark) => html`<p>${remark}</p>`)}
 		</section>
 		<div class="sidebar">
@@ -100,7 +100,8 @@ function renderMedications({ medicationTable, preventives }) {
 			<span class="muted">${label}:</span> ${renderFittedText(text, lineCount)}
 		</p>`;
 	return html`<section>
-		${renderTable(medicationTable, 'medications')} ${preventives.map(renderLine)}
+		${renderTable(medicationTable, { className: 'medications', labelLineCount: 1 })}
+		${preventives.map(renderLine)}
 	</section>`;
 }
 
