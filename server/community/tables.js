@@ -72,7 +72,7 @@ export const posts = pgTable(
 	'posts',
 	{
 		id: uuid().primaryKey().defaultRandom(),
-		sequence: createSequenceColumn().unique('posts_sequence_unique'),
+		sequence: createSequenceColumn(),
 		spaceId: createSpaceColumn(),
 		parentId: createPostColumn(),
 		authorId: createActorColumn(),
@@ -99,6 +99,8 @@ export const posts = pgTable(
 		index('posts_hidden_index')
 			.on(table.hideSequence)
 			.where(sql`state = 'hidden'`),
+		// Unordered on purpose: the planner would page a quiet space by scanning a B-tree of all posts.
+		index('posts_sequence_index').using('hash', table.sequence),
 		index('posts_author_index').on(table.authorId, table.parentId),
 		check('posts_body_check', sql`(state = 'deleted') = (body is null)`),
 	],
