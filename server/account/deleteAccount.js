@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { deleteSessions } from '../auth/sessionStore.js';
 import { sessions, signInCodes } from '../auth/tables.js';
 import { eraseCommunityRecords } from '../community/eraseCommunityRecords.js';
+import { deleteQueuedEvents } from '../realtime/deleteQueuedEvents.js';
 import { findUserForUpdate } from './queries.js';
 import { users } from './tables.js';
 
@@ -9,7 +10,7 @@ import { users } from './tables.js';
  * Work that a foreign key's ON DELETE action cannot express. Each step is called as
  * `step(transaction, { userId, shouldDeletePostBodies })` before the user's row is deleted.
  */
-const DELETION_STEPS = [eraseCommunityRecords];
+const DELETION_STEPS = [eraseCommunityRecords, deleteQueuedEvents];
 
 /**
  * Deletes an account and, through foreign keys, every row that it owns. An unknown `authSubject`
