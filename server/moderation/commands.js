@@ -1,7 +1,6 @@
 import { emailSchema } from '@fernshade/core/schemas';
-import { eq } from 'drizzle-orm';
 import * as z from 'zod/mini';
-import { users } from '../account/tables.js';
+import { findUserForUpdate } from '../account/queries.js';
 import { computeAuthSubject } from '../auth/authSubject.js';
 import { ALL_SPACES } from '../community/commands.js';
 import { spaces } from '../community/tables.js';
@@ -24,7 +23,7 @@ const argumentsSchema = z.object({ email: emailSchema, space: z.string().check(z
 async function findUserId({ database, environment }, email) {
 	const { serverSecret } = readConfig(environment, ['serverSecret']);
 	const authSubject = computeAuthSubject(await loadKeyring(database, serverSecret), email);
-	const [user] = await database.select().from(users).where(eq(users.authSubject, authSubject));
+	const user = await findUserForUpdate(database, authSubject);
 	if (!user) throw new Error(`email: no account for ${email}; the member must sign in first`);
 	return user.id;
 }

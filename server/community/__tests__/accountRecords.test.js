@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
-import { sql } from 'drizzle-orm';
-import { createTestCommunity, getBody, getItemIds, startTestServer } from '../../testing/index.js';
+import {
+	createTestCommunity,
+	findTablesContaining,
+	getBody,
+	getItemIds,
+	startTestServer,
+} from '../../testing/index.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -13,10 +18,7 @@ async function deleteAccount(member, shouldDeletePostBodies) {
 }
 
 async function isStoredInDatabase(text) {
-	const { rows } = await server.database.execute(
-		sql`select strpos(schema_to_xml('public', false, false, '')::text, ${text}) > 0 as is_stored`,
-	);
-	return rows[0].is_stored;
+	return (await findTablesContaining(server.database, text)).length > 0;
 }
 
 /** Gives `member` a record of every community type. */
