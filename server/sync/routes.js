@@ -2,6 +2,8 @@ import { MAX_PUSH_RECORD_COUNT, pushRequestSchema } from '@fernshade/core/schema
 import { Router } from 'express';
 import { HttpError } from '../http/HttpError.js';
 import { parseInput } from '../http/parseInput.js';
+import { createPushQueue } from './createPushQueue.js';
+import { createSyncNotifier } from './createSyncNotifier.js';
 import { parseCursor } from './cursor.js';
 import { pullRecords } from './pullRecords.js';
 import { pushRecords } from './pushRecords.js';
@@ -13,6 +15,8 @@ import { pushRecords } from './pushRecords.js';
  * @returns {Router}
  */
 export function createSyncRouter(services) {
+	const enqueuePush = createPushQueue((userId, records) => pushRecords(services, userId, records));
+	const notifyOtherSessions = createSyncNotifier(services);
 	const router = Router();
 
 	router.post('/sync/push', async ({ body, user, session }, response) => {
@@ -21,9 +25,9 @@ export function createSyncRouter(services) {
 			const message = `records has ${records.length} entries; the maximum is ${MAX_PUSH_RECORD_COUNT}`;
 			throw new HttpError(413, 'payload_too_large', message);
 		}
-		const results = await pushRecords(services, user.id, records);
+		const results = await enqueuePush(user.id, records);
 		if (results.some(({ status }) => status === 'applied')) {
-			services.realtime.emitToUser(user.id, 'sync', {}, { exceptSessionId: session.id });
+			notifyOtherSessions(user.id, session.id);
 		}
 		response.json({ results });
 	});

@@ -12,6 +12,7 @@ import {
 	startTestServer,
 } from '../../testing/index.js';
 import { rotateSyncEpochCommand } from '../commands.js';
+import { pushRecords } from '../pushRecords.js';
 import { trackingRecords } from '../tables.js';
 
 let server;
@@ -185,7 +186,8 @@ describe('GET /sync/pull', () => {
 		let isPushing = true;
 		const pushes = Promise.all(
 			batchesByDevice.map(async (batches) => {
-				for (const batch of batches) await sendPush(member, batch);
+				// This skips the route's queue, so the writes compete as those of several processes do.
+				for (const batch of batches) await pushRecords(server, member.user.id, batch);
 			}),
 		).finally(() => {
 			isPushing = false;
