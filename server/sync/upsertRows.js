@@ -12,7 +12,7 @@ const UPSERT_STATEMENT = `
 	incoming as (
 		select input.*, stored.record_key is null as is_new
 		from rows from (
-			json_to_recordset($2) as (record_key bytea, updated_at timestamptz, payload text)
+			json_to_recordset($2) as (record_key bytea, updated_at timestamptz, byte_offset int, byte_count int)
 		) with ordinality as input
 		left join lateral (
 			select record_key from tracking_records
@@ -24,7 +24,8 @@ const UPSERT_STATEMENT = `
 	),
 	written as (
 		insert into tracking_records (user_id, record_key, revision, updated_at, payload)
-		select $1, record_key, sync_revision + ordinality, updated_at, decode(payload, 'base64')
+		select $1, record_key, sync_revision + ordinality, updated_at,
+			substr($3::bytea, byte_offset + 1, byte_count)
 		from numbered, account
 		where not is_new or record_count + new_count <= ${MAX_ACCOUNT_RECORD_COUNT}
 		on conflict (record_key, user_id) do update
@@ -51,16 +52,23 @@ const UPSERT_STATEMENT = `
  * @throws {HttpError} 401 `account_deleted` if the user was deleted concurrently.
  */
 export async function upsertRows(database, userId, rows) {
-	const input = rows.map(({ recordKey, updatedAt, payload }) => ({
-		record_key: `\\x${recordKey.toString('hex')}`,
-		updated_at: updatedAt,
-		payload: payload.toString('base64'),
-	}));
+	const input = [];
+	let byteOffset = 0;
+	for (const { recordKey, updatedAt, payload } of rows) {
+		input.push({
+			record_key: `\\x${recordKey.toString('hex')}`,
+			updated_at: updatedAt,
+			byte_offset: byteOffset,
+			byte_count: payload.length,
+		});
+		byteOffset += payload.length;
+	}
 	const result = await database.$client.query({
 		name: 'upsert_tracking_records',
 		text: UPSERT_STATEMENT,
 		// Unlike array parameters, JSON lets PostgreSQL reuse one plan for every row count.
-		values: [userId, JSON.stringify(input)],
+		// The payloads travel beside it as one binary value, which keeps them off the JavaScript heap.
+		values: [userId, JSON.stringify(input), Buffer.concat(rows.map(({ payload }) => payload))],
 	});
 	if (result.rowCount === 0) throw createAccountDeletedError();
 	return result.rows[0].indexes;
