@@ -29,7 +29,8 @@ function createLeafletPath(index, side) {
 	return `M${formatPoint(base)}Q${firstControl} ${tip}Q${secondControl} ${formatPoint(base)}Z`;
 }
 
-const STEM_PATH = 'M24.7 94Q25 42 49.5 3.7L50.5 4.3Q27 42 27.3 94Q26 95.6 24.7 94Z';
+const STEM_PATH =
+	'M24.7 94Q25 47 45 11.5Q45.4 6 51 2.5Q50.4 9 45.8 12Q27 47 27.3 94Q26 95.6 24.7 94Z';
 
 export const FERN_PATH =
 	STEM_PATH +

@@ -76,7 +76,7 @@ export const RECORD_FIELDS = {
 export const RECORD_TYPES = Object.keys(RECORD_FIELDS);
 
 /** The values of fields that a record may omit. */
-const FIELD_DEFAULTS = {
+export const FIELD_DEFAULTS = {
 	attack: {
 		endAt: null,
 		symptoms: [],
