@@ -16,6 +16,7 @@ function createProject(platform) {
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
+		setupFilesAfterEnv: ['<rootDir>/testing/mockNativeModules.js'],
 		testMatch: ['<rootDir>/**/__tests__/*.test.{js,jsx}'],
 		moduleNameMapper: {
 			'\\.css$': '<rootDir>/testing/emptyStylesheet.js',

@@ -11,3 +11,18 @@ export function splitIntoBatches(items, batchSize) {
 		items.slice(index * batchSize, (index + 1) * batchSize),
 	);
 }
+
+/**
+ * Returns the entries of `fields` whose JSON values differ from those of `previous`.
+ *
+ * @param {object} fields
+ * @param {object} previous - Keys that it lacks are left out.
+ * @returns {object}
+ */
+export function pickChangedFields(fields, previous) {
+	return Object.fromEntries(
+		Object.entries(fields).filter(
+			([key, value]) => key in previous && JSON.stringify(value) !== JSON.stringify(previous[key]),
+		),
+	);
+}

@@ -1,0 +1,4 @@
+export const requestSignInCode = (client, email) => client.post('/auth/code', { email });
+
+export const createSession = (client, { email, code }) =>
+	client.post('/auth/session', { email, code });

@@ -1,0 +1,43 @@
+const path = require('node:path');
+const { migraine } = require('./constants/colors.json');
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'app.fernshade';
+
+// Absolute, because the dev project reuses this configuration from its own directory.
+const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
+
+module.exports = {
+	name: 'Fernshade',
+	slug: 'fernshade',
+	scheme: 'fernshade',
+	version,
+	platforms: ['ios', 'android'],
+	orientation: 'portrait',
+	userInterfaceStyle: 'automatic',
+	// The darkest palette, so that no frame before the first render is brighter than the app.
+	backgroundColor: migraine.background,
+	icon: resolveAsset('icon.png'),
+	ios: { bundleIdentifier: APPLICATION_ID },
+	android: {
+		package: APPLICATION_ID,
+		allowBackup: false,
+		adaptiveIcon: {
+			foregroundImage: resolveAsset('adaptive-icon.png'),
+			monochromeImage: resolveAsset('adaptive-icon.png'),
+			backgroundColor: migraine.card,
+		},
+	},
+	plugins: [
+		['expo-router', { sitemap: false }],
+		['expo-secure-store', { faceIDPermission: false }],
+		[
+			'expo-splash-screen',
+			{
+				image: resolveAsset('splash-icon.png'),
+				imageWidth: 160,
+				backgroundColor: migraine.background,
+			},
+		],
+	],
+};

@@ -1,0 +1,57 @@
+import { sessionRequestSchema } from '@fernshade/core/schemas';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import BoundField from '@/components/ui/BoundField';
+import Button from '@/components/ui/Button';
+import Screen from '@/components/ui/Screen';
+import Text from '@/components/ui/Text';
+import { useSession } from '@/context/SessionContext';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { describeError } from '@/lib/describeError';
+import { showToast } from '@/stores/toastStore';
+
+export default function CodeStep({ email, onBack }) {
+	const { t } = useTranslation('auth');
+	const form = useSchemaForm(sessionRequestSchema, { email, code: '' });
+	const showError = (error) =>
+		form.setError('code', {
+			message: error.code === 'invalid_code' ? t('code.invalid') : describeError(error),
+		});
+	const signIn = useMutation({
+		mutationFn: useSession((session) => session.signIn),
+		onError: showError,
+	});
+	const resend = useMutation({
+		mutationFn: useSession((session) => session.requestCode),
+		onSuccess: () => showToast({ message: t('code.resent') }),
+		onError: showError,
+	});
+	const submit = form.handleSubmit((values) => signIn.mutate(values));
+
+	return (
+		<Screen
+			title={t('code.title')}
+			onClose={onBack}
+			contentClassName="gap-4"
+			footer={<Button label={t('code.submit')} isBusy={signIn.isPending} onPress={submit} />}
+		>
+			<Text tone="muted">{t('code.description', { email })}</Text>
+			<BoundField
+				control={form.control}
+				name="code"
+				label={t('code.label')}
+				inputMode="numeric"
+				autoComplete="one-time-code"
+				autoFocus
+				onSubmitEditing={submit}
+			/>
+			<Button
+				variant="link"
+				label={t('code.resend')}
+				isBusy={resend.isPending}
+				onPress={() => resend.mutate(email)}
+				className="self-start"
+			/>
+		</Screen>
+	);
+}

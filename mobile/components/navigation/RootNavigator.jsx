@@ -1,0 +1,28 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useState } from 'react';
+import { useAccount } from '@/context/SessionContext';
+import { createQueryClient } from '@/lib/queryClient';
+import OverlayProvider from './OverlayProvider';
+import StackLayout from './StackLayout';
+
+export default function RootNavigator() {
+	const account = useAccount();
+	const [signedOutQueryClient] = useState(createQueryClient);
+	return (
+		<QueryClientProvider client={account?.queryClient ?? signedOutQueryClient}>
+			<OverlayProvider>
+				<StackLayout>
+					<Stack.Protected guard={account !== null}>
+						<Stack.Screen name="(tabs)" />
+						<Stack.Screen name="(details)" />
+						<Stack.Screen name="(sheets)" />
+					</Stack.Protected>
+					<Stack.Protected guard={account === null}>
+						<Stack.Screen name="(auth)" />
+					</Stack.Protected>
+				</StackLayout>
+			</OverlayProvider>
+		</QueryClientProvider>
+	);
+}

@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import { useTheme } from '@/context/ThemeContext';
+
+/** A stack whose screens draw their own header, and which does not animate when motion is reduced. */
+export default function StackLayout({ animation = 'default', children }) {
+	const { isMotionReduced } = useTheme();
+	const getScreenOptions = ({ route }) => {
+		const routeAnimation = route.name === '(sheets)' ? 'slide_from_bottom' : animation;
+		return {
+			headerShown: false,
+			animation: isMotionReduced ? 'none' : routeAnimation,
+			animationDuration: 200,
+		};
+	};
+	return <Stack screenOptions={getScreenOptions}>{children}</Stack>;
+}

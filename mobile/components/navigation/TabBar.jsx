@@ -1,0 +1,59 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Icon from '@/components/ui/Icon';
+import Text from '@/components/ui/Text';
+
+export const TAB_ICONS = {
+	index: House,
+	history: CalendarDays,
+	patterns: ChartColumn,
+	community: MessagesSquare,
+	more: LayoutGrid,
+};
+
+export default function TabBar({ state, navigation, bottomInset }) {
+	const { t } = useTranslation();
+
+	function selectTab(route, isSelected) {
+		navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+		if (!isSelected) navigation.navigate(route.name);
+	}
+
+	return (
+		<View
+			role="tablist"
+			className="flex-row border-t border-border bg-background px-1"
+			style={{ paddingBottom: bottomInset }}
+		>
+			{state.routes.map((route, index) => {
+				const isSelected = index === state.index;
+				const tone = isSelected ? 'primary' : 'muted';
+				return (
+					<Pressable
+						key={route.key}
+						role="tab"
+						aria-selected={isSelected}
+						onPress={() => selectTab(route, isSelected)}
+						className="h-[60px] min-w-[16%] grow items-center justify-center gap-0.5 active:opacity-70"
+					>
+						<Icon
+							as={TAB_ICONS[route.name]}
+							tone={tone}
+							size={24}
+							strokeWidth={isSelected ? 2 : 1.5}
+							isFixedSize
+						/>
+						<Text variant="caption" tone={tone} weight="medium" maxScale={1.15}>
+							{t(`tabs.${route.name}`)}
+						</Text>
+					</Pressable>
+				);
+			})}
+		</View>
+	);
+}

@@ -1,0 +1,33 @@
+import { TextInput } from 'react-native';
+import { useTheme } from '@/context/ThemeContext';
+import { getFontMetrics } from '@/lib/theme';
+import { cn } from '@/lib/utils';
+import Field from './Field';
+
+/** It has no `maxLength`, which would cut pasted text: a schema reports the limit instead. */
+export default function TextField({ label, hint, error, value, onChange, className, ...props }) {
+	const { colors, colorScheme, textScale } = useTheme();
+	return (
+		<Field label={label} hint={hint} error={error}>
+			<TextInput
+				aria-label={label}
+				aria-invalid={Boolean(error)}
+				value={value ?? ''}
+				onChangeText={onChange}
+				allowFontScaling={false}
+				keyboardAppearance={colorScheme}
+				placeholderTextColor={colors.mutedForeground}
+				cursorColor={colors.primary}
+				textAlignVertical={props.multiline ? 'top' : 'center'}
+				style={{ fontSize: getFontMetrics('body', textScale).fontSize }}
+				className={cn(
+					'rounded-xl border bg-card px-4 py-3 text-foreground',
+					props.multiline ? 'min-h-24' : 'min-h-12',
+					error ? 'border-destructive' : 'border-border',
+					className,
+				)}
+				{...props}
+			/>
+		</Field>
+	);
+}

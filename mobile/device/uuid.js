@@ -1,0 +1,1 @@
+export { randomUUID as generateUuid } from 'expo-crypto';

@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+import { createAppRoot } from './createAppRoot';
+import { createDeviceServices } from './device/createDeviceServices';
+
+registerRootComponent(
+	createAppRoot(createDeviceServices({ apiUrl: process.env.EXPO_PUBLIC_API_URL })),
+);
