@@ -1,5 +1,6 @@
 import { formatIssues, parseRecord } from '@fernshade/core/schemas';
 import { toEpochMs, toEventTime } from '@fernshade/core/time';
+import { pickChangedFields } from '@/lib/collections';
 import { findRecord, getStoredRecords } from './recordRepository';
 import { enqueueRecords, upsertRecords } from './recordRows';
 
@@ -47,9 +48,7 @@ export function createRecordWriter(transaction, { nowMs, generateUuid }) {
 	async function update(id, changes) {
 		const previous = await findRecord(transaction, id);
 		if (!previous) throw new Error(`Cannot update record ${id}: it is missing or deleted`);
-		const changedKeys = Object.keys(changes).filter(
-			(key) => JSON.stringify(changes[key]) !== JSON.stringify(previous[key]),
-		);
+		const changedKeys = Object.keys(pickChangedFields(changes, previous));
 		if (changedKeys.length === 0) return previous;
 
 		// Only the changed fields are reverted, so edits made before the undo are kept.

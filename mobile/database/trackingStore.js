@@ -14,7 +14,7 @@ export function createTrackingStore({ database, clock, generateUuid }) {
 		for (const listener of listeners) listener(origin);
 	}
 
-	/** Runs `operation(writer)` in one transaction. The returned `undo` reverts it as a new write. */
+	/** Runs `operation(writer)` in one transaction. `undo` reverts it, and is null without changes. */
 	async function write(operation) {
 		const { result, undoSteps } = await database.transaction(async (transaction) => {
 			const writer = createRecordWriter(transaction, { nowMs: clock.now(), generateUuid });
@@ -25,7 +25,7 @@ export function createTrackingStore({ database, clock, generateUuid }) {
 			write(async (writer) => {
 				for (const runUndoStep of undoSteps) await runUndoStep(writer);
 			});
-		return { result, undo };
+		return { result, undo: undoSteps.length > 0 ? undo : null };
 	}
 
 	function subscribe(listener) {

@@ -1,0 +1,82 @@
+import { addIssue, findEventTimeIssue, RECORD_FIELDS } from '@fernshade/core/schemas';
+import { useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import * as z from 'zod/mini';
+import BoundField from '@/components/ui/BoundField';
+import Button from '@/components/ui/Button';
+import DateTimeField from '@/components/ui/DateTimeField';
+import IconButton from '@/components/ui/IconButton';
+import Screen from '@/components/ui/Screen';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { useTrackingWrite } from '@/hooks/useTrackingWrite';
+import { confirmDeletion } from '@/stores/overlayStore';
+import PainLevelField from './PainLevelField';
+
+const painPointFormSchema = z.object({
+	at: RECORD_FIELDS.painPoint.at,
+	level: z.nullable(RECORD_FIELDS.painPoint.level).check((context) => {
+		if (context.value === null) addIssue(context, { code: 'attacks:pain.levelRequired' });
+	}),
+});
+
+export default function PainPointScreen({ attack, painPoints, now }) {
+	const { t } = useTranslation('attacks');
+	const { painPointId } = useLocalSearchParams();
+	const writeTracking = useTrackingWrite();
+	const [painPoint] = useState(() => painPoints.find(({ id }) => id === painPointId));
+	const { form, timeIssues, submit, close } = useRecordForm({
+		schema: painPointFormSchema,
+		defaultValues: painPoint ?? { at: attack.endAt ? attack.startAt : now, level: null },
+		findTimeIssues: ({ at }, currentTime) => ({
+			at: at === painPoint?.at ? null : findEventTimeIssue(at, { now: currentTime, attack }),
+		}),
+		write: (writer, values) =>
+			painPoint
+				? writer.update(painPoint.id, values)
+				: writer.create('painPoint', { ...values, attackId: attack.id }),
+	});
+
+	async function handleDelete() {
+		if (
+			!(await confirmDeletion({
+				title: t('pain.deleteTitle'),
+				description: t('pain.deleteDescription'),
+			}))
+		)
+			return;
+		const { isSaved } = await writeTracking((writer) => writer.remove(painPoint.id), {
+			undoMessage: t('pain.deleted'),
+		});
+		if (isSaved) close();
+	}
+
+	return (
+		<Screen
+			kind="sheet"
+			title={t(painPoint ? 'pain.edit' : 'pain.add')}
+			headerAccessory={
+				painPoint && <IconButton icon={Trash} label={t('pain.delete')} onPress={handleDelete} />
+			}
+			footer={<Button label={t('save')} onPress={submit} />}
+		>
+			<BoundField
+				as={DateTimeField}
+				control={form.control}
+				name="at"
+				label={t('pain.time')}
+				issue={timeIssues.at}
+			/>
+			<View className="grow justify-end">
+				<BoundField
+					as={PainLevelField}
+					control={form.control}
+					name="level"
+					label={t('pain.level')}
+				/>
+			</View>
+		</Screen>
+	);
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useTranslation } from 'react-i18next';
+import EndPromptSheet from '@/components/attacks/EndPromptSheet';
+import FollowUpCard from '@/components/attacks/FollowUpCard';
+import OngoingAttackCard from '@/components/attacks/OngoingAttackCard';
+import { useLogAttack } from '@/components/attacks/useLogAttack';
+import Button from '@/components/ui/Button';
+import ButtonRow from '@/components/ui/ButtonRow';
+import EmptyState from '@/components/ui/EmptyState';
+import QueryBoundary from '@/components/ui/QueryBoundary';
+import Screen from '@/components/ui/Screen';
+import { useTheme } from '@/context/ThemeContext';
+import { loadHomeOverview } from '@/database/homeRepository';
+import { useCanPinCard } from '@/hooks/useCanPinCard';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useGetNow } from '@/hooks/useGetNow';
+import { useTrackingQuery } from '@/hooks/useTrackingQuery';
+import MigraineModeButton from './MigraineModeButton';
+import WeekCard from './WeekCard';
+
+export default function HomeScreen() {
+	const { t } = useTranslation('home');
+	const { isStacked } = useTheme();
+	const { formatDate } = useFormatters();
+	const canPinCard = useCanPinCard();
+	const getNow = useGetNow();
+	const logAttack = useLogAttack();
+	const query = useTrackingQuery(loadHomeOverview);
+	const { now = getNow(), ongoing, followUpAttack, endPrompt, lastAttackDate } = query.data ?? {};
+
+	// Where space allows, these sit in the footer, near the thumb; otherwise they lead the content.
+	const attackCard = ongoing ? (
+		<OngoingAttackCard {...ongoing} now={now} />
+	) : (
+		followUpAttack && <FollowUpCard attack={followUpAttack} />
+	);
+	const secondaryActions = (
+		<ButtonRow>
+			<Button
+				variant="secondary"
+				label={t('feelingOneComing')}
+				onPress={() => router.navigate('/early-sign')}
+			/>
+		</ButtonRow>
+	);
+
+	return (
+		<Screen
+			kind="tab"
+			title={formatDate(now, isStacked ? 'weekdayDayMonth' : 'long')}
+			headerAccessory={
+				<>
+					<MigraineModeButton />
+				</>
+			}
+			footer={
+				<>
+					{canPinCard && attackCard}
+					{!isStacked && secondaryActions}
+					<Button
+						size="hero"
+						icon={ongoing ? undefined : Plus}
+						label={t('logAttack')}
+						onPress={logAttack}
+					/>
+				</>
+			}
+		>
+			{!canPinCard && attackCard}
+			{isStacked && secondaryActions}
+			{!ongoing && (
+				<QueryBoundary query={query}>{(overview) => <WeekCard {...overview} />}</QueryBoundary>
+			)}
+			{lastAttackDate === null && (
+				<EmptyState icon={Sprout} title={t('empty.title')} description={t('empty.description')} />
+			)}
+			{endPrompt && <EndPromptSheet key={endPrompt.attack.id} {...endPrompt} now={now} />}
+		</Screen>
+	);
+}

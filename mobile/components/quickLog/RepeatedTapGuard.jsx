@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { Pressable } from 'react-native';
+
+const TAP_INTERVAL_MS = 350;
+
+/** Absorbs a burst of taps that began on the previous screen, where the pain slider now is. */
+export default function RepeatedTapGuard() {
+	const [tapCount, setTapCount] = useState(0);
+	const [isActive, setIsActive] = useState(true);
+
+	useEffect(() => {
+		const timeoutId = setTimeout(() => setIsActive(false), TAP_INTERVAL_MS);
+		return () => clearTimeout(timeoutId);
+	}, [tapCount]);
+
+	return (
+		isActive && (
+			<Pressable
+				aria-hidden
+				tabIndex={-1}
+				onPress={() => setTapCount(tapCount + 1)}
+				className="absolute inset-0"
+			/>
+		)
+	);
+}

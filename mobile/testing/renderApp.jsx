@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { act, render, screen } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+import { router } from 'expo-router';
+import { createAppRoot } from '@/createAppRoot';
+import { hideToast } from '@/stores/toastStore';
+import { createMemorySyncServer } from '../../dev/sync/memorySyncServer';
+import { createTestServices } from './createTestServices';
+
+// The app's timers (sync, refetch, toasts) must not outlive a test.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+function installApiStub({ user, syncServer, routes }) {
+	const handlers = {
+		'GET /me': () => ({ body: user }),
+		'PATCH /me': (changes) => ({ body: Object.assign(user, changes) }),
+		...routes,
+	};
+	axios.defaults.adapter = async (config) => {
+		const method = config.method.toUpperCase();
+		const requestBody = config.data && JSON.parse(config.data);
+		const token = config.headers.Authorization?.replace('Bearer ', '');
+		const reply = await (handlers[`${method} ${config.url}`]?.(requestBody, config.params) ??
+			(config.url.startsWith('/sync/') &&
+				syncServer.request(method, axios.getUri({ ...config, baseURL: '' }), {
+					token,
+					body: requestBody,
+				})));
+		if (!reply) throw new AxiosError('Network Error');
+		const response = { status: reply.status ?? 200, data: JSON.stringify(reply.body), headers: {} };
+		if (response.status >= 400)
+			throw new AxiosError('Request failed', undefined, config, null, response);
+		return response;
+	};
+}
+
+/**
+ * Renders the production root for a signed-in member, on fake timers, and waits for the tabs.
+ *
+ * @param {object} [options]
+ * @param {string} [options.path] - Opened after Home.
+ * @param {object} [options.profile]
+ * @param {object[]} [options.records] - On the in-memory sync server; ids and versions are optional.
+ * @param {Record<string, Function>} [options.routes] - `'GET /spaces': (body, params) => ({ status, body })`.
+ *   Any other request fails as unreachable.
+ * @param {object} [options.services]
+ * @returns {Promise<{ services: object, user: object }>}
+ */
+export async function renderApp({
+	path,
+	profile,
+	records = [],
+	routes,
+	services = createTestServices(),
+} = {}) {
+	const syncServer = createMemorySyncServer();
+	const token = syncServer.createAccount();
+	const user = {
+		id: randomUUID(),
+		...DEFAULT_PROFILE,
+		onboardingCompleted: true,
+		moderatorSpaceIds: [],
+		...profile,
+	};
+	const completeRecord = (record) => ({
+		id: randomUUID(),
+		updatedAt: '2020-01-01T00:00:00.000Z',
+		deleted: false,
+		...record,
+	});
+	await syncServer.request('POST', '/sync/push', {
+		token,
+		body: { records: records.map(completeRecord) },
+	});
+	await services.secureStorage.setItem('session', JSON.stringify({ userId: user.id, token }));
+	installApiStub({ user, syncServer, routes });
+	hideToast();
+
+	const AppRoot = createAppRoot(services);
+	render(<AppRoot />);
+	await advanceTime();
+	await screen.findAllByRole('heading');
+	if (path) await openRoute(path);
+	return { services, user };
+}
+
+/** Advances the fake timers and applies the updates that follow from them. */
+export async function advanceTime(durationMs = 200) {
+	// Each commit can start reads whose results arrive on a later timer.
+	for (let step = 0; step < 4; step += 1)
+		await act(() => jest.advanceTimersByTimeAsync(durationMs / 4));
+}
+
+/** Navigates the rendered app and lets the screen load. */
+export async function openRoute(path) {
+	act(() => router.navigate(path));
+	await advanceTime();
+}
