@@ -1,0 +1,7 @@
+const config = require('../mobile/app.config');
+
+module.exports = {
+	...config,
+	platforms: [...config.platforms, 'web'],
+	web: { output: 'single', favicon: config.icon },
+};

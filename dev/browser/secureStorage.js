@@ -1,0 +1,5 @@
+export const secureStorage = {
+	getItem: async (key) => localStorage.getItem(key),
+	setItem: async (key, value) => localStorage.setItem(key, value),
+	deleteItem: async (key) => localStorage.removeItem(key),
+};

@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="en">
+	<head>
+		<meta charset="utf-8" />
+		<meta name="viewport" content="width=device-width, initial-scale=1" />
+		<title>Fernshade</title>
+		<style>
+			html {
+				color-scheme: dark;
+				background: #0b0c0b;
+			}
+			html,
+			body,
+			#root {
+				height: 100%;
+			}
+			body {
+				display: flex;
+				justify-content: center;
+				margin: 0;
+				overflow: hidden;
+			}
+			#root {
+				display: flex;
+				width: 100%;
+			}
+			#root * {
+				scrollbar-width: none;
+			}
+			@media (min-width: 760px) {
+				#root {
+					box-sizing: content-box;
+					width: 390px;
+					border-inline: 1px solid #8884;
+				}
+				[role='alertdialog'] {
+					align-self: center;
+					width: 358px;
+				}
+			}
+		</style>
+	</head>
+	<body>
+		<div id="root"></div>
+	</body>
+</html>
