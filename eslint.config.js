@@ -57,6 +57,8 @@ export default defineConfig([
 	{
 		files: ['server/**', 'dev/**', 'e2e/**', 'bench/**', '**/*.config.js', 'mobile/plugins/**'],
 		languageOptions: { globals: globals.node },
+		// Only Metro inlines variables; Node reads them at run time.
+		rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
 	},
 	{
 		files: ['**/__tests__/**', 'mobile/testing/**'],

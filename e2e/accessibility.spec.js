@@ -1,0 +1,40 @@
+// Checks every screen that a module in `screens/` lists, in each display mode. An entry has:
+//   name        unique, prefixed by its feature
+//   open        ({ openApp }) => { page, member }; resolves once the screen's content is shown
+//   mainAction  (page) => the locator of the control that must stay reachable
+//   openInMode  ({ openApp, applyMode }) => page; replaces `open` for a signed-out or offline screen
+import { readdirSync } from 'node:fs';
+import { applyDisplayMode, DISPLAY_MODES } from './support/displayModes.js';
+import { expect, test } from './support/fixtures.js';
+import { findClippedTexts, findViolations } from './support/layoutChecks.js';
+import { saveScreenshots } from './support/screenshots.js';
+
+const fileNames = readdirSync(new URL('screens', import.meta.url));
+const screenModules = await Promise.all(
+	fileNames.map((fileName) => import(`./screens/${fileName}`)),
+);
+
+async function checkScreen(page, screen, mode) {
+	await saveScreenshots(page, `${screen.name}.${mode.name}`);
+	await expect
+		.configure({ soft: true, timeout: 5000 })
+		.poll(() => findClippedTexts(page), `clipped text, ${mode.name}`)
+		.toEqual([]);
+	expect.soft(await findViolations(page), `violations, ${mode.name}`).toEqual([]);
+	await screen.mainAction(page).click({ trial: true });
+}
+
+for (const screen of screenModules.flatMap((screenModule) => screenModule.default)) {
+	test(`${screen.name} is accessible in every display mode`, async ({ openApp }) => {
+		const device = await screen.open?.({ openApp });
+		for (const mode of DISPLAY_MODES) {
+			const applyMode = (page, member) => applyDisplayMode(page, member, mode);
+			if (device) await applyMode(device.page, device.member);
+			await checkScreen(
+				device?.page ?? (await screen.openInMode({ openApp, applyMode })),
+				screen,
+				mode,
+			);
+		}
+	});
+}
