@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -25,4 +26,20 @@ export function spawnExpo(cliArguments, { env, ...options } = {}) {
 		stdio: 'inherit',
 		...options,
 	});
+}
+
+/**
+ * Runs `expo export`, printing only its errors.
+ *
+ * @param {string[]} exportArguments
+ * @param {import('node:child_process').SpawnOptions} [options]
+ * @returns {Promise<void>}
+ */
+export async function runExpoExport(exportArguments, options) {
+	const child = spawnExpo(['export', ...exportArguments], {
+		stdio: ['ignore', 'ignore', 'inherit'],
+		...options,
+	});
+	const [exitCode] = await once(child, 'exit');
+	if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
 }

@@ -2,18 +2,10 @@ import { once } from 'node:events';
 import path from 'node:path';
 import express from 'express';
 import { startDevServer } from '../../dev/server/startDevServer.js';
-import { spawnExpo } from '../../dev/spawnExpo.js';
+import { runExpoExport } from '../../dev/spawnExpo.js';
 import { createEmptyDatabase } from '../../server/testing/testDatabase.js';
 
 const EXPORT_DIRECTORY = path.join(import.meta.dirname, '../../dev/dist');
-
-async function exportPreview() {
-	const child = spawnExpo(['export', '--platform', 'web'], {
-		stdio: ['ignore', 'ignore', 'inherit'],
-	});
-	const [exitCode] = await once(child, 'exit');
-	if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
-}
 
 /**
  * Serves a production-mode export of the dev entry, with the real API on a temporary database.
@@ -22,7 +14,7 @@ async function exportPreview() {
  * @returns {Promise<{ appUrl: string, apiUrl: string, databaseUrl: string, close: Function }>}
  */
 export async function startPreview() {
-	if (!process.env.REUSE_EXPORT) await exportPreview();
+	if (!process.env.REUSE_EXPORT) await runExpoExport(['--platform', 'web']);
 	const { databaseUrl, drop } = await createEmptyDatabase();
 	const apiServer = await startDevServer({
 		databaseUrl,
