@@ -2,6 +2,7 @@ import { network } from '@/device/network';
 import { systemUi } from '@/device/systemUi';
 import { API_PORT } from '../ports';
 import BrowserTimePicker from './BrowserTimePicker';
+import { files } from './files';
 import { getLocale } from './locale';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
@@ -16,6 +17,7 @@ export function createBrowserServices() {
 	return {
 		apiUrl: globalThis.fernshadeApiUrl ?? `http://${location.hostname}:${API_PORT}`,
 		clock: Date,
+		files,
 		generateUuid: () => crypto.randomUUID(),
 		getLocale,
 		haptics: { playConfirmation: () => window.dispatchEvent(new Event('haptic')) },

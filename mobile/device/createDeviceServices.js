@@ -1,3 +1,4 @@
+import { files } from './files';
 import { haptics } from './haptics';
 import { getLocale } from './locale';
 import { network } from './network';
@@ -18,6 +19,7 @@ export function createDeviceServices({ apiUrl }) {
 	return {
 		apiUrl,
 		clock: Date,
+		files,
 		generateUuid,
 		getLocale,
 		haptics,

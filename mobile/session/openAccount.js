@@ -43,6 +43,7 @@ export async function openAccount(services, { userId, token, user, onUnauthorize
 		profileStore.subscribe(({ pendingChanges }) => pendingChanges && syncEngine.requestSync()),
 	];
 	syncEngine.start();
+	services.files.deleteTemporaryFiles().catch(console.warn);
 
 	async function close() {
 		for (const unsubscribe of unsubscribers) unsubscribe();
