@@ -18,10 +18,11 @@ module.exports = {
 	// The darkest palette, so that no frame before the first render is brighter than the app.
 	backgroundColor: migraine.background,
 	icon: resolveAsset('icon.png'),
-	ios: { bundleIdentifier: APPLICATION_ID },
+	ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { NSLocationDefaultAccuracyReduced: true } },
 	android: {
 		package: APPLICATION_ID,
 		allowBackup: false,
+		blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
 		adaptiveIcon: {
 			foregroundImage: resolveAsset('adaptive-icon.png'),
 			monochromeImage: resolveAsset('adaptive-icon.png'),
@@ -29,6 +30,16 @@ module.exports = {
 		},
 	},
 	plugins: [
+		[
+			'expo-location',
+			{
+				locationWhenInUsePermission:
+					'Fernshade uses your rough area only to show the local air pressure.',
+				locationAlwaysAndWhenInUsePermission: false,
+				locationAlwaysPermission: false,
+				motionUsagePermission: false,
+			},
+		],
 		['expo-router', { sitemap: false }],
 		['expo-secure-store', { faceIDPermission: false }],
 		[

@@ -4,6 +4,7 @@ import { API_PORT } from '../ports';
 import BrowserTimePicker from './BrowserTimePicker';
 import { files } from './files';
 import { getLocale } from './locale';
+import { browserLocation } from './location';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
 
@@ -21,6 +22,7 @@ export function createBrowserServices() {
 		generateUuid: () => crypto.randomUUID(),
 		getLocale,
 		haptics: { playConfirmation: () => window.dispatchEvent(new Event('haptic')) },
+		location: browserLocation,
 		network,
 		secureStorage,
 		sqlite,

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { createDeviceServices } from '@/device/createDeviceServices';
 import { API_PORT } from '../ports';
+import { DEV_POSITION } from '../position';
 
 /**
  * Creates the real adapters, pointed at the dev server on the computer that runs Metro.
@@ -9,5 +10,9 @@ import { API_PORT } from '../ports';
  */
 export function createPhoneServices() {
 	const [hostname] = Constants.expoConfig.hostUri.split(':');
-	return createDeviceServices({ apiUrl: `http://${hostname}:${API_PORT}` });
+	const services = createDeviceServices({ apiUrl: `http://${hostname}:${API_PORT}` });
+	return {
+		...services,
+		location: { ...services.location, getPosition: async () => DEV_POSITION },
+	};
 }

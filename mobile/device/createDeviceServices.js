@@ -1,6 +1,7 @@
 import { files } from './files';
 import { haptics } from './haptics';
 import { getLocale } from './locale';
+import { location } from './location';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
@@ -23,6 +24,7 @@ export function createDeviceServices({ apiUrl }) {
 		generateUuid,
 		getLocale,
 		haptics,
+		location,
 		network,
 		secureStorage,
 		sqlite,

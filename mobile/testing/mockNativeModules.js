@@ -13,6 +13,14 @@ jest.mock('expo-linking', () => ({
 	addEventListener: () => ({ remove() {} }),
 }));
 
+jest.mock('expo-location', () => ({
+	...jest.requireActual('expo-location'),
+	getCurrentPositionAsync: jest.fn(),
+	getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+	getLastKnownPositionAsync: jest.fn(async () => null),
+	requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+
 jest.mock('@react-native-community/datetimepicker', () => ({
 	__esModule: true,
 	default: 'DateTimePicker',
