@@ -5,6 +5,7 @@ import { pullRecords, pushRecords } from '@/api/sync';
 import { openDatabase } from '@/database/openDatabase';
 import { createTrackingStore } from '@/database/trackingStore';
 import { createQueryClient, invalidateTrackingQueries } from '@/lib/queryClient';
+import { persistPagedQueries } from '@/lib/queryPersistence';
 import { loadProfileStore } from '@/stores/profileStore';
 import { createSyncEngine } from '@/sync/syncEngine';
 
@@ -38,6 +39,7 @@ export async function openAccount(services, { userId, token, user, onUnauthorize
 	socket.on('connect', syncEngine.requestSync).on('sync', syncEngine.requestSync);
 	const unsubscribers = [
 		trackingStore.subscribe(() => invalidateTrackingQueries(queryClient)),
+		persistPagedQueries({ queryClient, database }),
 		onlineManager.subscribe((isOnline) => isOnline && syncEngine.requestSync()),
 		focusManager.subscribe((isFocused) => isFocused && syncEngine.requestSync()),
 		profileStore.subscribe(({ pendingChanges }) => pendingChanges && syncEngine.requestSync()),
