@@ -1,9 +1,7 @@
 import { SUMMARY_MONTH_COUNT } from '../summaryRange.js';
-import { formatCount, formatRoundedDuration, NO_VALUE } from './formatting.js';
+import { formatCount, formatDecimal, formatRoundedDuration, NO_VALUE } from './formatting.js';
 
 const PREVIOUS_RANGE_LABEL = `previous ${SUMMARY_MONTH_COUNT} months`;
-
-const formatDecimal = (value) => (Math.round(value * 10) / 10).toFixed(1);
 
 function getPreviousAverageLabel({ averagedMonthCount }) {
 	const isPartial = averagedMonthCount > 0 && averagedMonthCount < SUMMARY_MONTH_COUNT;

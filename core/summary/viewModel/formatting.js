@@ -42,6 +42,16 @@ export function formatCount(count, noun) {
 }
 
 /**
+ * Formats an average with one decimal, rounding half up.
+ *
+ * @param {number} value
+ * @returns {string}
+ */
+export function formatDecimal(value) {
+	return (Math.round(value * 10) / 10).toFixed(1);
+}
+
+/**
  * Formats a rate as a whole percentage.
  *
  * @param {number} rate - From 0 to 1.
