@@ -1,4 +1,5 @@
 export * from './community.js';
+export * from './displayName.js';
 export * from './eventTimeIssues.js';
 export * from './fields.js';
 export * from './issues.js';

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { createTextSchema } from './fields.js';
+import { displayNameSchema } from './displayName.js';
 
 export const MIN_TEXT_SCALE = 1;
 export const MAX_TEXT_SCALE = 2;
@@ -21,7 +21,6 @@ export const DEFAULT_PROFILE = {
 	locationLon: null,
 };
 
-export const displayNameSchema = createTextSchema({ minimum: 2, maximum: 30 });
 export const latitudeSchema = z.number().check(z.gte(-90), z.lte(90));
 export const longitudeSchema = z.number().check(z.gte(-180), z.lte(180));
 

@@ -55,12 +55,9 @@ describe('stored and logged data', () => {
 		await member.get(`/${email}`);
 		await member.patch('/me', record.note);
 		await server.database.execute(
-			'alter table users add constraint failing_check check (location_lat is null)',
+			'alter table push_tokens add constraint failing_check check (token is null)',
 		);
-		const response = await member.patch('/me', {
-			displayName: 'x\n    at sumatriptan',
-			locationLat: 52.5,
-		});
+		const response = await member.put('/push-token', { token: '52.5\n    at sumatriptan' });
 		assertErrorResponse(response, 500, 'internal_error');
 
 		const log = server.logLines.join('');
