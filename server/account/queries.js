@@ -46,3 +46,20 @@ export async function updateUser(executor, user, changes) {
 	const [row] = await executor.update(users).set(changes).where(eq(users.id, user.id)).returning();
 	return row;
 }
+
+/**
+ * Applies a member's own changes. No coordinates are stored while location is off, even when a
+ * device that has not yet seen that setting sends some.
+ *
+ * @param {object} database
+ * @param {object} user - The row of `users`.
+ * @param {object} changes - Parsed by `profileChangesSchema`.
+ * @returns {Promise<object | undefined>} The new row, or undefined if the user was deleted.
+ */
+export function updateProfile(database, user, changes) {
+	const isLocationEnabled = changes.locationEnabled ?? user.locationEnabled;
+	return updateUser(database, user, {
+		...changes,
+		...(!isLocationEnabled && { locationLat: null, locationLon: null }),
+	});
+}

@@ -2,9 +2,10 @@ import { accountDeletionSchema, profileChangesSchema } from '@fernshade/core/sch
 import { Router } from 'express';
 import { createAccountDeletedError } from '../auth/authErrors.js';
 import { parseInput } from '../http/parseInput.js';
+import { createSyncNotifier } from '../sync/createSyncNotifier.js';
 import { deleteAccount } from './deleteAccount.js';
 import { exportAccount } from './exportAccount.js';
-import { updateUser } from './queries.js';
+import { updateProfile } from './queries.js';
 import { serializeUser } from './serializeUser.js';
 
 /**
@@ -15,6 +16,7 @@ import { serializeUser } from './serializeUser.js';
  */
 export function createAccountRouter(services) {
 	const { database, realtime } = services;
+	const notifyOtherSessions = createSyncNotifier(services);
 	const router = Router();
 
 	router.get('/me', async (request, response) => {
@@ -23,8 +25,9 @@ export function createAccountRouter(services) {
 
 	router.patch('/me', async (request, response) => {
 		const changes = parseInput(profileChangesSchema, request.body);
-		const user = await updateUser(database, request.user, changes);
+		const user = await updateProfile(database, request.user, changes);
 		if (!user) throw createAccountDeletedError();
+		notifyOtherSessions(user.id, request.session.id);
 		response.json(await serializeUser(services, user));
 	});
 

@@ -36,6 +36,29 @@ describe('PATCH /me', () => {
 		assert.deepEqual(await getBody(member, '/me'), expected);
 	});
 
+	it("tells the member's other sessions to sync", async () => {
+		const phone = await server.signIn();
+		const tablet = await server.signIn({ email: phone.email });
+		const syncEvent = waitForEvent(await tablet.connectSocket(), 'sync');
+		await phone.patch('/me', { migraineMode: true });
+		await syncEvent;
+		assert.equal((await getBody(tablet, '/me')).migraineMode, true);
+	});
+
+	it('stores coordinates only while location is on', async () => {
+		const member = await server.signIn();
+		const coordinates = { locationLat: 52.5, locationLon: 13.4 };
+		for (const [changes, expected] of [
+			[{ locationEnabled: true, ...coordinates }, [52.5, 13.4]],
+			[{ theme: 'light' }, [52.5, 13.4]],
+			[{ locationEnabled: false }, [null, null]],
+			[coordinates, [null, null]],
+		]) {
+			const { body } = await member.patch('/me', changes);
+			assert.deepEqual([body.locationLat, body.locationLon], expected);
+		}
+	});
+
 	it('cannot grant moderation, lift a suspension or store an invalid value', async () => {
 		const member = await server.signIn({
 			profile: { suspendedUntil: new Date('2027-01-01T00:00:00Z') },
