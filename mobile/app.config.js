@@ -40,6 +40,8 @@ module.exports = {
 				motionUsagePermission: false,
 			},
 		],
+		// Android's contrast scrim is white on a phone with a light system theme, whatever the palette.
+		['expo-navigation-bar', { enforceContrast: false, style: 'light' }],
 		['expo-router', { sitemap: false }],
 		['expo-secure-store', { faceIDPermission: false }],
 		[

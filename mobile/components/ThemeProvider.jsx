@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
@@ -21,6 +22,7 @@ export default function ThemeProvider({ children }) {
 	};
 	const theme = useSession(useShallow((session) => resolveTheme(session.displayProfile, system)));
 	const { colors, colorScheme, followsSystemScheme } = theme;
+	const systemBarStyle = colorScheme === 'dark' ? 'light' : 'dark';
 
 	useEffect(() => {
 		systemUi.setBackgroundColor(colors.background);
@@ -39,7 +41,8 @@ export default function ThemeProvider({ children }) {
 	return (
 		<ThemeContext value={theme}>
 			<NavigationThemeProvider value={navigationTheme}>
-				<StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+				<StatusBar style={systemBarStyle} />
+				<NavigationBar style={systemBarStyle} />
 				<ThemeScope className="flex-1">{children}</ThemeScope>
 			</NavigationThemeProvider>
 		</ThemeContext>
