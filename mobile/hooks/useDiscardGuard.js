@@ -1,9 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { goBack } from '@/lib/navigation';
-import { confirmDeletion } from '@/stores/overlayStore';
+import { confirmDiscard } from '@/stores/overlayStore';
 
 /**
  * Asks before a screen with unsaved input closes, by its button, a gesture or Android's Back.
@@ -13,20 +12,12 @@ import { confirmDeletion } from '@/stores/overlayStore';
  * @returns {() => void} Closes the screen without asking; call it after saving or deleting.
  */
 export function useDiscardGuard(hasUnsavedInput, trySave) {
-	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const isCloseAllowedRef = useRef(false);
 
 	usePreventRemove(hasUnsavedInput, async ({ data }) => {
 		const shouldClose =
-			isCloseAllowedRef.current ||
-			(await trySave?.()) ||
-			(await confirmDeletion({
-				title: t('discard.title'),
-				description: t('discard.description'),
-				confirmLabel: t('discard.confirm'),
-				cancelLabel: t('discard.cancel'),
-			}));
+			isCloseAllowedRef.current || (await trySave?.()) || (await confirmDiscard());
 		if (shouldClose) navigation.dispatch(data.action);
 	});
 

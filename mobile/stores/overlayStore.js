@@ -34,6 +34,20 @@ export async function confirmDeletion({ confirmLabel = i18next.t('delete'), ...t
 }
 
 /**
+ * Asks the member before unsaved input is discarded.
+ *
+ * @returns {Promise<boolean>}
+ */
+export function confirmDiscard() {
+	return confirmDeletion({
+		title: i18next.t('discard.title'),
+		description: i18next.t('discard.description'),
+		confirmLabel: i18next.t('discard.confirm'),
+		cancelLabel: i18next.t('discard.cancel'),
+	});
+}
+
+/**
  * Records that a sheet is open.
  *
  * @param {string} sheetId
