@@ -6,6 +6,7 @@ import { createModerationRouter } from './moderation/routes.js';
 import { createNotificationRouter } from './notifications/routes.js';
 import { createDeletionPageRouter } from './pages/deletionRoutes.js';
 import { createPageRouter } from './pages/routes.js';
+import { createPressureRouter } from './pressure/routes.js';
 import { createSyncRouter } from './sync/routes.js';
 
 // Each entry is `(services) => Router`. Routers are mounted at the root and declare full paths.
@@ -27,4 +28,5 @@ export const MEMBER_ROUTER_FACTORIES = [
 	createCommunityRouter,
 	createModerationRouter,
 	createNotificationRouter,
+	createPressureRouter,
 ];

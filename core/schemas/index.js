@@ -3,6 +3,8 @@ export * from './displayName.js';
 export * from './eventTimeIssues.js';
 export * from './fields.js';
 export * from './issues.js';
+export * from './periodIssues.js';
+export * from './pressure.js';
 export * from './profile.js';
 export * from './records.js';
 export * from './signIn.js';

@@ -4,6 +4,7 @@ import { DEV_POSITION } from '../position';
 /**
  * Reports `DEV_POSITION` under the browser's own permission. An unanswered permission counts as
  * granted for a member whose switch is already on, so that the seeded members see a reading.
+ * End-to-end tests set `fernshadePosition`, so that each has stations of its own.
  */
 export const browserLocation = {
 	hasPermission: async () =>
@@ -19,5 +20,5 @@ export const browserLocation = {
 		}),
 	openSettings: async () =>
 		showToast({ message: 'In the preview, allow location in the browser’s site settings.' }),
-	getPosition: async () => DEV_POSITION,
+	getPosition: async () => globalThis.fernshadePosition ?? DEV_POSITION,
 };

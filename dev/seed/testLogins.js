@@ -8,13 +8,23 @@ export const TEST_LOGINS = [
 	{
 		email: 'year@fernshade.test',
 		description: 'A year of tracking',
-		profile: { displayName: 'Maya', cycleTracking: true, guidelinesAccepted: true },
+		profile: {
+			displayName: 'Maya',
+			cycleTracking: true,
+			locationEnabled: true,
+			guidelinesAccepted: true,
+		},
 		yearCount: 1,
 	},
 	{
 		email: 'decade@fernshade.test',
 		description: 'Ten years of tracking',
-		profile: { displayName: 'Ingrid', cycleTracking: true, guidelinesAccepted: true },
+		profile: {
+			displayName: 'Ingrid',
+			cycleTracking: true,
+			locationEnabled: true,
+			guidelinesAccepted: true,
+		},
 		yearCount: 10,
 	},
 	{

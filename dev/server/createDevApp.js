@@ -3,11 +3,15 @@ import {
 	displayNameSchema,
 	emailSchema,
 	idSchema,
+	latitudeSchema,
+	longitudeSchema,
+	nameSchema,
 	profileChangesSchema,
 } from '@fernshade/core/schemas';
 import { createErrorHandler } from '@fernshade/server/http/errorHandler.js';
 import { HttpError } from '@fernshade/server/http/HttpError.js';
 import { parseInput } from '@fernshade/server/http/parseInput.js';
+import { storeReadings } from '@fernshade/server/pressure/storeReadings.js';
 import cors from 'cors';
 import express from 'express';
 import * as z from 'zod/mini';
@@ -25,6 +29,14 @@ const memberRequestSchema = z.partial(
 		isModerator: z.boolean(),
 	}),
 );
+
+const stationReadingSchema = z.object({
+	stationId: nameSchema,
+	latitude: latitudeSchema,
+	longitude: longitudeSchema,
+	observedAt: z.coerce.date(),
+	pascals: z.int32(),
+});
 
 function requireLoopbackClient(request, _response, next) {
 	if (!LOOPBACK_ADDRESS_PATTERN.test(request.socket.remoteAddress)) {
@@ -67,6 +79,11 @@ export function createDevApp(services, handleProductionRequest) {
 
 	app.post('/dev/members', async (request, response) => {
 		response.json(await seedMember(services, parseInput(memberRequestSchema, request.body ?? {})));
+	});
+
+	app.post('/dev/pressure-readings', async (request, response) => {
+		const readings = parseInput(z.array(stationReadingSchema), request.body?.readings);
+		response.json({ storedCount: await storeReadings(services, readings) });
 	});
 
 	app.use((request, response) => handleProductionRequest(request, response));

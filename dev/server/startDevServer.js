@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@fernshade/core/time';
 import { createServer } from '@fernshade/server/createServer.js';
 import { connectDatabase } from '@fernshade/server/database/connection.js';
 import { migrateDatabase } from '@fernshade/server/database/migrateDatabase.js';
@@ -8,6 +9,7 @@ import { PushGateway } from '@fernshade/server/notifications/PushGateway.js';
 import { createRealtime } from '@fernshade/server/realtime/createRealtime.js';
 import { createDatabaseIfMissing } from '@fernshade/server/testing/databaseAdministration.js';
 import { createMemoryMailer } from '@fernshade/server/testing/memoryMailer.js';
+import { refreshSyntheticStations } from '../seed/refreshSyntheticStations.js';
 import { seedDatabase } from '../seed/seedDatabase.js';
 import { createDevApp } from './createDevApp.js';
 import { FakePushGateway } from './FakePushGateway.js';
@@ -17,6 +19,10 @@ const DEV_CONFIG = {
 	supportEmail: 'support@fernshade.test',
 	trustProxy: 0,
 };
+
+const SEED_JOBS = [
+	{ name: 'refresh-synthetic-stations', intervalMs: 20 * MINUTE_MS, run: refreshSyntheticStations },
+];
 
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
@@ -65,7 +71,7 @@ export async function startDevServer({
 	try {
 		if (shouldSeed) await seedDatabase(services);
 		const boundPort = await server.listen({ port, host });
-		const stopJobs = startJobs(JOBS, services);
+		const stopJobs = startJobs(shouldSeed ? [...JOBS, ...SEED_JOBS] : JOBS, services);
 		return {
 			url: `http://${WILDCARD_HOSTS.includes(host) ? 'localhost' : host}:${boundPort}`,
 			database,

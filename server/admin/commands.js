@@ -1,6 +1,7 @@
 import { createSpaceCommand } from '../community/commands.js';
 import { rotateSecretCommand } from '../keyring/commands.js';
 import { grantModeratorCommand, revokeModeratorCommand } from '../moderation/commands.js';
+import { importPressureCommand } from '../pressure/commands.js';
 import { rotateSyncEpochCommand } from '../sync/commands.js';
 
 /**
@@ -14,5 +15,6 @@ export const ADMIN_COMMANDS = [
 	grantModeratorCommand,
 	revokeModeratorCommand,
 	createSpaceCommand,
+	importPressureCommand,
 	rotateSecretCommand,
 ];

@@ -1,6 +1,8 @@
 import { HOUR_MS } from '@fernshade/core/time';
 import { logUnmoderatedSpaces } from '../moderation/moderatorQueries.js';
 import { deleteExpiredPushRows } from '../notifications/pushQueries.js';
+import { loadPressureFeed } from '../pressure/loadPressureFeed.js';
+import { deleteExpiredReadings } from '../pressure/retention.js';
 import { deleteExpiredRows } from './deleteExpiredRows.js';
 
 /**
@@ -11,5 +13,7 @@ export const JOBS = [
 	// One line per job.
 	{ name: 'delete-expired-rows', intervalMs: HOUR_MS, run: deleteExpiredRows },
 	{ name: 'delete-expired-push-rows', intervalMs: HOUR_MS, run: deleteExpiredPushRows },
+	{ name: 'load-pressure-feed', intervalMs: HOUR_MS, run: loadPressureFeed },
+	{ name: 'delete-expired-readings', intervalMs: HOUR_MS, run: deleteExpiredReadings },
 	{ name: 'log-unmoderated-spaces', run: logUnmoderatedSpaces },
 ];

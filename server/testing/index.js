@@ -1,5 +1,6 @@
 export * from './community.js';
 export * from './findTablesContaining.js';
+export * from './pressure.js';
 export * from './startTestServer.js';
 export * from './syncRequests.js';
 export * from './testClient.js';

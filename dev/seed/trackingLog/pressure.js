@@ -20,7 +20,8 @@ const WAVES = [
  * Creates a smooth model of the air pressure at one station.
  *
  * @param {string | number} seed
- * @returns {{ hasDrop: (date: string) => boolean, generateReadings: (date: string) => object[] }}
+ * @returns {{ getPascals: (epochMs: number) => number, hasDrop: (date: string) => boolean,
+ *   generateReadings: (date: string) => object[] }}
  */
 export function createPressureModel(seed) {
 	const random = createRandom(seed, 'pressure');
@@ -52,5 +53,5 @@ export function createPressureModel(seed) {
 		});
 	}
 
-	return { hasDrop, generateReadings };
+	return { getPascals, hasDrop, generateReadings };
 }

@@ -8,6 +8,7 @@ import {
 	getBody,
 	pullAllPages,
 } from '@fernshade/server/testing/index.js';
+import { DEV_POSITION } from '../../position.js';
 import { startDevServer } from '../startDevServer.js';
 
 describe('startDevServer', () => {
@@ -75,6 +76,21 @@ describe('startDevServer', () => {
 				assert.equal(headers.get('access-control-allow-origin'), isAllowed ? origin : null);
 			}
 		}
+	});
+
+	it('has current pressure at the dev position after a restart days later', async () => {
+		await server.database.$client.query(
+			`delete from pressure_readings where observed_at > now() - interval '3 days'`,
+		);
+		// Closing waits for the jobs that a start began.
+		for (let restartCount = 0; restartCount < 2; restartCount += 1) {
+			await server.close();
+			await startServer();
+		}
+		const { latitude, longitude } = DEV_POSITION;
+		const report = await getBody(await signIn({}), `/pressure?lat=${latitude}&lon=${longitude}`);
+		assert.equal(report.stationId, 'DEV-1');
+		assert.equal(typeof report.change24hPascals, 'number');
 	});
 
 	it('seeds only once', async () => {
