@@ -27,10 +27,20 @@ export function getDateIndexMs(date) {
 	return toEpochMs(`${date}T00:00:00Z`);
 }
 
+/**
+ * Returns the event time or date at which a record starts.
+ *
+ * @param {object} record
+ * @returns {string | null} Null for a tombstone or a record without a time.
+ */
+export function getRecordTime(record) {
+	return record[START_FIELDS[record.type]] ?? record.date ?? record.startDate ?? null;
+}
+
 function getStartMs(record) {
-	if (record.type in START_FIELDS) return toEpochMs(record[START_FIELDS[record.type]]);
-	const date = record.date ?? record.startDate;
-	return date ? getDateIndexMs(date) : 0;
+	const time = getRecordTime(record);
+	if (record.type in START_FIELDS) return toEpochMs(time);
+	return time ? getDateIndexMs(time) : 0;
 }
 
 function getEndMs(record) {

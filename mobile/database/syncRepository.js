@@ -1,8 +1,8 @@
 import { parseRecord } from '@fernshade/core/schemas';
 import { and, count, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import { getValue, setValue } from './keyValueRepository';
-import { getStoredRecords } from './recordRepository';
-import { upsertRecords } from './recordRows';
+import { getStoredRecords, selectRecords } from './recordRepository';
+import { enqueueRecords, SQL_BATCH_SIZE, upsertRecords } from './recordRows';
 import { records, syncQueue } from './tables';
 
 const CHECKPOINT_KEY = 'syncCheckpoint';
@@ -155,4 +155,35 @@ export async function resetSyncState(transaction) {
 	await transaction.run(sql`insert or replace into sync_queue (record_id, updated_at)
 		select id, updated_at from records`);
 	await updateCheckpoint(transaction, { cursor: INITIAL_CHECKPOINT.cursor });
+}
+
+/**
+ * Lists one batch of all stored records, tombstones included, ordered by id.
+ *
+ * @param {object} reader
+ * @param {string} afterId - Empty for the first batch.
+ * @returns {Promise<object[]>}
+ */
+export function listRecordsAfter(reader, afterId) {
+	return selectRecords(reader, gt(records.id, afterId), {
+		orderBy: [records.id],
+		limit: SQL_BATCH_SIZE,
+	});
+}
+
+/**
+ * Stores and queues each record of another database that is missing here or has a later `updatedAt`.
+ *
+ * @param {object} transaction
+ * @param {object[]} copiedRecords
+ * @returns {Promise<void>}
+ */
+export async function mergeCopiedRecords(transaction, copiedRecords) {
+	const ids = copiedRecords.map((record) => record.id);
+	const localRecords = await getStoredRecords(transaction, ids);
+	const laterRecords = copiedRecords.filter(
+		({ id, updatedAt }) => !localRecords.has(id) || updatedAt > localRecords.get(id).updatedAt,
+	);
+	await upsertRecords(transaction, laterRecords);
+	await enqueueRecords(transaction, laterRecords);
 }

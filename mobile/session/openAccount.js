@@ -1,13 +1,13 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createApiClient } from '@/api/client';
 import { connectSocket } from '@/api/socket';
 import { pullRecords, pushRecords } from '@/api/sync';
-import { openDatabase } from '@/database/openDatabase';
 import { createTrackingStore } from '@/database/trackingStore';
 import { createQueryClient, invalidateTrackingQueries } from '@/lib/queryClient';
 import { persistPagedQueries } from '@/lib/queryPersistence';
 import { loadProfileStore } from '@/stores/profileStore';
 import { createSyncEngine } from '@/sync/syncEngine';
+import { openAccountDatabase } from './accountDatabase';
+import { subscribeToResume, subscribeToSocket } from './syncTriggers';
 
 /**
  * Opens everything that belongs to one signed-in member and starts syncing in the background.
@@ -19,9 +19,14 @@ import { createSyncEngine } from '@/sync/syncEngine';
  */
 export async function openAccount(services, { userId, token, user, onUnauthorized }) {
 	const { apiUrl, clock, generateUuid, sqlite } = services;
-	const database = await openDatabase(await sqlite.openConnection(`${userId}.db`));
+	const database = await openAccountDatabase(sqlite, userId);
 	const apiClient = createApiClient({ apiUrl, token, onUnauthorized });
-	const profileStore = await loadProfileStore({ database, apiClient, user });
+	const profileStore = await loadProfileStore({ database, apiClient, user }).catch(
+		async (error) => {
+			await database.close();
+			throw error;
+		},
+	);
 	const trackingStore = createTrackingStore({ database, clock, generateUuid });
 	const queryClient = createQueryClient();
 	const syncEngine = createSyncEngine({
@@ -36,12 +41,11 @@ export async function openAccount(services, { userId, token, user, onUnauthorize
 	});
 
 	const socket = connectSocket({ apiUrl, token });
-	socket.on('connect', syncEngine.requestSync).on('sync', syncEngine.requestSync);
 	const unsubscribers = [
 		trackingStore.subscribe(() => invalidateTrackingQueries(queryClient)),
 		persistPagedQueries({ queryClient, database }),
-		onlineManager.subscribe((isOnline) => isOnline && syncEngine.requestSync()),
-		focusManager.subscribe((isFocused) => isFocused && syncEngine.requestSync()),
+		subscribeToResume(syncEngine.requestSync),
+		subscribeToSocket(socket, syncEngine.requestSync),
 		profileStore.subscribe(({ pendingChanges }) => pendingChanges && syncEngine.requestSync()),
 	];
 	syncEngine.start();

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
 import { act, render, screen } from '@testing-library/react-native';
-import axios, { AxiosError } from 'axios';
 import { router } from 'expo-router';
 import { createAppRoot } from '@/createAppRoot';
 import { hideToast } from '@/stores/toastStore';
 import { createMemorySyncServer } from '../../dev/sync/memorySyncServer';
 import { createTestServices } from './createTestServices';
+import { installApiAdapter } from './installApiAdapter';
 
 // The app's timers (sync, refetch, toasts) must not outlive a test.
 beforeEach(() => jest.useFakeTimers());
@@ -18,22 +18,11 @@ function installApiStub({ user, syncServer, routes }) {
 		'PATCH /me': (changes) => ({ body: Object.assign(user, changes) }),
 		...routes,
 	};
-	axios.defaults.adapter = async (config) => {
-		const method = config.method.toUpperCase();
-		const requestBody = config.data && JSON.parse(config.data);
-		const token = config.headers.Authorization?.replace('Bearer ', '');
-		const reply = await (handlers[`${method} ${config.url}`]?.(requestBody, config.params) ??
-			(config.url.startsWith('/sync/') &&
-				syncServer.request(method, axios.getUri({ ...config, baseURL: '' }), {
-					token,
-					body: requestBody,
-				})));
-		if (!reply) throw new AxiosError('Network Error');
-		const response = { status: reply.status ?? 200, data: JSON.stringify(reply.body), headers: {} };
-		if (response.status >= 400)
-			throw new AxiosError('Request failed', undefined, config, null, response);
-		return response;
-	};
+	installApiAdapter(
+		({ method, url, path, params, token, body }) =>
+			handlers[`${method} ${url}`]?.(body, params) ??
+			(url.startsWith('/sync/') && syncServer.request(method, path, { token, body })),
+	);
 }
 
 /**

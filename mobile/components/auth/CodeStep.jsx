@@ -7,23 +7,23 @@ import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
 import { useSession } from '@/context/SessionContext';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { describeError } from '@/lib/describeError';
 import { showToast } from '@/stores/toastStore';
+import { describeSignInError } from './describeSignInError';
 
 export default function CodeStep({ email, onBack }) {
 	const { t } = useTranslation('auth');
 	const form = useSchemaForm(sessionRequestSchema, { email, code: '' });
-	const showError = (error) =>
-		form.setError('code', {
-			message: error.code === 'invalid_code' ? t('code.invalid') : describeError(error),
-		});
+	const showError = (error) => form.setError('code', { message: describeSignInError(error) });
 	const signIn = useMutation({
 		mutationFn: useSession((session) => session.signIn),
 		onError: showError,
 	});
 	const resend = useMutation({
 		mutationFn: useSession((session) => session.requestCode),
-		onSuccess: () => showToast({ message: t('code.resent') }),
+		onSuccess: () => {
+			form.reset();
+			showToast({ message: t('code.resent') });
+		},
 		onError: showError,
 	});
 	const submit = form.handleSubmit((values) => signIn.mutate(values));
@@ -40,6 +40,7 @@ export default function CodeStep({ email, onBack }) {
 				control={form.control}
 				name="code"
 				label={t('code.label')}
+				hint={t('code.hint')}
 				inputMode="numeric"
 				autoComplete="one-time-code"
 				autoFocus

@@ -7,7 +7,7 @@ import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
 import { useSession } from '@/context/SessionContext';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { describeError } from '@/lib/describeError';
+import { describeSignInError } from './describeSignInError';
 
 export default function EmailStep({ email, onCodeSent }) {
 	const { t } = useTranslation('auth');
@@ -15,7 +15,7 @@ export default function EmailStep({ email, onCodeSent }) {
 	const codeRequest = useMutation({
 		mutationFn: useSession((session) => session.requestCode),
 		onSuccess: (_result, sentEmail) => onCodeSent(sentEmail),
-		onError: (error) => form.setError('email', { message: describeError(error) }),
+		onError: (error) => form.setError('email', { message: describeSignInError(error) }),
 	});
 	const submit = form.handleSubmit((values) => codeRequest.mutate(values.email));
 

@@ -9,6 +9,7 @@ import FernMark from '@/components/ui/FernMark';
 import IconBadge from '@/components/ui/IconBadge';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
+import SessionEndBanner from './SessionEndBanner';
 
 const FEATURE_ICONS = { logging: Hand, summary: FileText, privacy: Lock };
 
@@ -19,6 +20,7 @@ export default function WelcomeScreen() {
 			contentClassName="px-6 pb-2"
 			footer={<Button label={t('welcome.signIn')} onPress={() => router.navigate('/sign-in')} />}
 		>
+			<SessionEndBanner />
 			<View className="grow justify-center gap-4 py-6">
 				<FernMark />
 				<Text role="heading" aria-level={1} variant="display" maxScale={1.5}>

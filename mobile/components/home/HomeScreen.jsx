@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
+import FirstDownloadGate from '@/components/account/FirstDownloadGate';
+import RecoveryCard from '@/components/account/RecoveryCard';
 import EndPromptSheet from '@/components/attacks/EndPromptSheet';
 import FollowUpCard from '@/components/attacks/FollowUpCard';
 import OngoingAttackCard from '@/components/attacks/OngoingAttackCard';
@@ -70,12 +72,15 @@ export default function HomeScreen() {
 		>
 			{!canPinCard && attackCard}
 			{isStacked && secondaryActions}
+			<RecoveryCard />
 			{!ongoing && (
 				<QueryBoundary query={query}>{(overview) => <WeekCard {...overview} />}</QueryBoundary>
 			)}
-			{lastAttackDate === null && (
-				<EmptyState icon={Sprout} title={t('empty.title')} description={t('empty.description')} />
-			)}
+			<FirstDownloadGate>
+				{lastAttackDate === null && (
+					<EmptyState icon={Sprout} title={t('empty.title')} description={t('empty.description')} />
+				)}
+			</FirstDownloadGate>
 			{endPrompt && <EndPromptSheet key={endPrompt.attack.id} {...endPrompt} now={now} />}
 		</Screen>
 	);

@@ -1,0 +1,2 @@
+export const deleteServerAccount = (client, { confirmation, shouldDeletePostBodies }) =>
+	client.delete('/me', { data: { confirmation, shouldDeletePostBodies } });
