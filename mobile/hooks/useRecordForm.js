@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { reportFailedWrite } from '@/lib/reportFailedWrite';
 import { hideToast, showToast } from '@/stores/toastStore';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useGetNow } from './useGetNow';
@@ -16,11 +17,19 @@ import { useTrackingWrite } from './useTrackingWrite';
  * @param {object} options.defaultValues
  * @param {(values: object, now: string) => Record<string, object | null>} [options.findTimeIssues] -
  *   The `EventTimeIssue` of each time field; any issue blocks saving.
+ * @param {(values: object) => Promise<object | null>} [options.confirmValues] - May ask the member
+ *   before the write. It resolves to the values to write, or to null to keep editing.
  * @param {(writer: object, values: object) => Promise<unknown>} options.write
  * @returns {{ form: object, values: object, timeIssues: object, submit: Function, close: Function }}
  *   `close` leaves without saving, after a deletion.
  */
-export function useRecordForm({ schema, defaultValues, findTimeIssues = () => ({}), write }) {
+export function useRecordForm({
+	schema,
+	defaultValues,
+	findTimeIssues = () => ({}),
+	confirmValues = async (values) => values,
+	write,
+}) {
 	const { t } = useTranslation('validation');
 	const getNow = useGetNow();
 	const writeTracking = useTrackingWrite();
@@ -39,7 +48,9 @@ export function useRecordForm({ schema, defaultValues, findTimeIssues = () => ({
 			return false;
 		}
 		hideToast();
-		return (await writeTracking((writer) => write(writer, validValues))).isSaved;
+		const confirmedValues = await confirmValues(validValues).catch(reportFailedWrite);
+		if (!confirmedValues) return false;
+		return (await writeTracking((writer) => write(writer, confirmedValues))).isSaved;
 	}
 
 	async function trySave() {

@@ -26,3 +26,19 @@ export function pickChangedFields(fields, previous) {
 		),
 	);
 }
+
+/**
+ * Keeps the first item of each key, in order.
+ *
+ * @template T
+ * @param {T[]} items
+ * @param {(item: T) => unknown} getKey
+ * @returns {T[]}
+ */
+export function removeDuplicates(items, getKey) {
+	const seenKeys = new Set();
+	return items.filter((item) => {
+		const key = getKey(item);
+		return !seenKeys.has(key) && seenKeys.add(key);
+	});
+}
