@@ -22,6 +22,25 @@ async function loadEndPrompt(reader, unendedAttacks, now) {
 }
 
 /**
+ * Loads the `DayStatistics` of the last `dayCount` days, today last.
+ *
+ * @param {object} reader
+ * @param {{ now: string, dayCount: number }} params
+ * @returns {Promise<object[]>}
+ */
+export async function loadRecentDays(reader, { now, dayCount }) {
+	const endDate = getLocalDate(now);
+	const startDate = addDays(endDate, 1 - dayCount);
+	const trackingLog = await loadTrackingLog(reader, { startDate, endDate });
+	const { days } = computeStatistics(trackingLog, {
+		startMonth: getMonth(startDate),
+		endMonth: getMonth(endDate),
+		now,
+	});
+	return days.filter(({ date }) => date >= startDate && date <= endDate);
+}
+
+/**
  * Loads what Home shows about attacks: the last seven days, the date of the latest attack day, the
  * ongoing attack, and the attack whose end the member should be asked about.
  *
@@ -31,14 +50,6 @@ async function loadEndPrompt(reader, unendedAttacks, now) {
  *   ongoing: object | null, followUpAttack: object | null, endPrompt: object | null }>}
  */
 export async function loadHomeOverview(reader, { now }) {
-	const endDate = getLocalDate(now);
-	const startDate = addDays(endDate, -6);
-	const trackingLog = await loadTrackingLog(reader, { startDate, endDate });
-	const { days } = computeStatistics(trackingLog, {
-		startMonth: getMonth(startDate),
-		endMonth: getMonth(endDate),
-		now,
-	});
 	const unendedAttacks = await listUnendedAttacks(reader);
 	const [lastAttack] = await selectRecords(reader, isNotNull(records.endMs), {
 		orderBy: [desc(records.endMs)],
@@ -47,7 +58,7 @@ export async function loadHomeOverview(reader, { now }) {
 
 	return {
 		now,
-		days: days.filter(({ date }) => date >= startDate && date <= endDate),
+		days: await loadRecentDays(reader, { now, dayCount: 7 }),
 		lastAttackDate: lastAttack ? listAttackDates(lastAttack, { now }).at(-1) : null,
 		ongoing:
 			unendedAttacks.length > 0 ? await loadAttackEvents(reader, unendedAttacks.at(-1)) : null,

@@ -1,31 +1,13 @@
-import { View } from 'react-native';
-import { cn } from '@/lib/utils';
 import ListRow from './ListRow';
+import SwitchIndicator from './SwitchIndicator';
 
-/** The whole row toggles. The switch is drawn here because the platforms' own are bright and animated. */
+/** The whole row toggles. */
 export default function SwitchRow({ value, onChange, ...props }) {
-	const control = (
-		<View
-			className={cn(
-				'h-7 w-12 justify-center rounded-full border px-1',
-				value
-					? 'items-end border-primary bg-action'
-					: 'items-start border-muted-foreground bg-muted',
-			)}
-		>
-			<View
-				className={cn(
-					'rounded-full',
-					value ? 'h-5 w-5 bg-action-foreground' : 'h-4 w-4 bg-muted-foreground',
-				)}
-			/>
-		</View>
-	);
 	return (
 		<ListRow
 			role="switch"
 			aria-checked={value}
-			control={control}
+			control={<SwitchIndicator value={value} />}
 			onPress={() => onChange(!value)}
 			{...props}
 		/>
