@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { pathToFileURL } = require('node:url');
 const { migraine } = require('./constants/colors.json');
 const { version } = require('./package.json');
 
@@ -6,6 +7,12 @@ const APPLICATION_ID = 'app.fernshade';
 
 // Absolute, because the dev project reuses this configuration from its own directory.
 const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
+
+// Notifee ships its Android core as a Maven repository inside its package.
+const NOTIFEE_MAVEN_URL = new URL(
+	'android/libs',
+	pathToFileURL(require.resolve('@notifee/react-native/package.json')),
+).href;
 
 module.exports = {
 	name: 'Fernshade',
@@ -22,7 +29,13 @@ module.exports = {
 	android: {
 		package: APPLICATION_ID,
 		allowBackup: false,
-		blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
+		blockedPermissions: [
+			'android.permission.ACCESS_FINE_LOCATION',
+			// Declared by Notifee for features that the app does not use.
+			'android.permission.ACCESS_NOTIFICATION_POLICY',
+			'android.permission.FOREGROUND_SERVICE',
+			'android.permission.SCHEDULE_EXACT_ALARM',
+		],
 		adaptiveIcon: {
 			foregroundImage: resolveAsset('adaptive-icon.png'),
 			monochromeImage: resolveAsset('adaptive-icon.png'),
@@ -30,6 +43,12 @@ module.exports = {
 		},
 	},
 	plugins: [
+		[
+			require.resolve('./plugins/withNotificationIcon'),
+			{ icon: resolveAsset('notification-icon.png') },
+		],
+		'expo-background-task',
+		['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_URL] } }],
 		[
 			'expo-location',
 			{

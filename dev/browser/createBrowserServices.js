@@ -5,6 +5,7 @@ import BrowserTimePicker from './BrowserTimePicker';
 import { files } from './files';
 import { getLocale } from './locale';
 import { browserLocation } from './location';
+import { notificationServices } from './notificationServices';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
 
@@ -24,6 +25,7 @@ export function createBrowserServices() {
 		haptics: { playConfirmation: () => window.dispatchEvent(new Event('haptic')) },
 		location: browserLocation,
 		network,
+		...notificationServices,
 		secureStorage,
 		sqlite,
 		systemUi: { ...systemUi, setColorScheme },

@@ -9,13 +9,22 @@ import { systemUi } from './systemUi';
 import TimePicker from './TimePicker';
 import { generateUuid } from './uuid';
 
+// Importing Notifee throws without its native module, so it must not load when stand-ins are passed.
+const loadNotificationServices = () => ({
+	backgroundTask: require('./backgroundTask').backgroundTask,
+	notifications: require('./notifications').notifications,
+});
+
 /**
  * Assembles the phone's adapters, the argument of `createAppRoot`.
  *
- * @param {{ apiUrl: string }} options
+ * @param {{ apiUrl: string, notificationServices?: object }} options
  * @returns {object}
  */
-export function createDeviceServices({ apiUrl }) {
+export function createDeviceServices({
+	apiUrl,
+	notificationServices = loadNotificationServices(),
+}) {
 	if (!apiUrl) throw new Error('apiUrl is required: set EXPO_PUBLIC_API_URL when bundling');
 	return {
 		apiUrl,
@@ -26,6 +35,7 @@ export function createDeviceServices({ apiUrl }) {
 		haptics,
 		location,
 		network,
+		...notificationServices,
 		secureStorage,
 		sqlite,
 		systemUi,

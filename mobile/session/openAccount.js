@@ -4,6 +4,7 @@ import { pullRecords, pushRecords } from '@/api/sync';
 import { createTrackingStore } from '@/database/trackingStore';
 import { createQueryClient, invalidateTrackingQueries } from '@/lib/queryClient';
 import { persistPagedQueries } from '@/lib/queryPersistence';
+import { startNotifier } from '@/notifications/notifier';
 import { loadProfileStore } from '@/stores/profileStore';
 import { createSyncEngine } from '@/sync/syncEngine';
 import { openAccountDatabase } from './accountDatabase';
@@ -14,8 +15,9 @@ import { subscribeToResume, subscribeToSocket } from './syncTriggers';
  *
  * @param {object} services
  * @param {{ userId: string, token: string, user?: object, onUnauthorized: Function }} session
- * @returns {Promise<{ userId: string, apiClient: object, database: object, profileStore: object,
- *   queryClient: object, socket: object, syncEngine: object, trackingStore: object, close: Function }>}
+ * @returns {Promise<{ userId: string, apiClient: object, database: object, notifier: object,
+ *   profileStore: object, queryClient: object, socket: object, syncEngine: object,
+ *   trackingStore: object, close: Function }>}
  */
 export async function openAccount(services, { userId, token, user, onUnauthorized }) {
 	const { apiUrl, clock, generateUuid, sqlite } = services;
@@ -49,6 +51,14 @@ export async function openAccount(services, { userId, token, user, onUnauthorize
 		profileStore.subscribe(({ pendingChanges }) => pendingChanges && syncEngine.requestSync()),
 	];
 	syncEngine.start();
+	const notifier = startNotifier(services, {
+		apiClient,
+		database,
+		profileStore,
+		queryClient,
+		socket,
+		trackingStore,
+	});
 	services.files.deleteTemporaryFiles().catch(console.warn);
 
 	async function close() {
@@ -56,6 +66,7 @@ export async function openAccount(services, { userId, token, user, onUnauthorize
 		syncEngine.stop();
 		socket.disconnect();
 		queryClient.clear();
+		await notifier.stop();
 		await database.close();
 	}
 
@@ -63,6 +74,7 @@ export async function openAccount(services, { userId, token, user, onUnauthorize
 		userId,
 		apiClient,
 		database,
+		notifier,
 		profileStore,
 		queryClient,
 		socket,

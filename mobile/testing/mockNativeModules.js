@@ -1,5 +1,6 @@
 // Replaces what needs a device or Metro and is not covered by the jest-expo presets.
 import 'react-native-gesture-handler/jestSetup';
+import './fakeNotifeeModule';
 
 jest.mock('react-native-worklets', () =>
 	jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -19,6 +20,19 @@ jest.mock('expo-location', () => ({
 	getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
 	getLastKnownPositionAsync: jest.fn(async () => null),
 	requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+
+jest.mock('@notifee/react-native', () => {
+	const { NativeModules } = jest.requireActual('react-native');
+	NativeModules.NotifeeApiModule = jest.requireActual('./fakeNotifeeModule').fakeNotifeeModule;
+	return jest.requireActual('@notifee/react-native');
+});
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+	BackgroundTaskResult: { Success: 1 },
+	registerTaskAsync: jest.fn(async () => {}),
+	unregisterTaskAsync: jest.fn(async () => {}),
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({

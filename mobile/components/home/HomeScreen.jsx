@@ -8,6 +8,7 @@ import EndPromptSheet from '@/components/attacks/EndPromptSheet';
 import FollowUpCard from '@/components/attacks/FollowUpCard';
 import OngoingAttackCard from '@/components/attacks/OngoingAttackCard';
 import { useLogAttack } from '@/components/attacks/useLogAttack';
+import InboxButton from '@/components/inbox/InboxButton';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import EmptyState from '@/components/ui/EmptyState';
@@ -55,6 +56,7 @@ export default function HomeScreen() {
 			headerAccessory={
 				<>
 					<MigraineModeButton />
+					<InboxButton />
 				</>
 			}
 			footer={

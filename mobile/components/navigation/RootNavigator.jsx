@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState } from 'react';
+import { useNotificationNavigation } from '@/components/inbox/useNotificationNavigation';
 import { useAccount } from '@/context/SessionContext';
 import { createQueryClient } from '@/lib/queryClient';
 import OverlayProvider from './OverlayProvider';
@@ -9,6 +10,7 @@ import StackLayout from './StackLayout';
 export default function RootNavigator() {
 	const account = useAccount();
 	const [signedOutQueryClient] = useState(createQueryClient);
+	useNotificationNavigation();
 	return (
 		<QueryClientProvider client={account?.queryClient ?? signedOutQueryClient}>
 			<OverlayProvider>

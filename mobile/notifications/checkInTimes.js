@@ -1,0 +1,91 @@
+// When check-ins occur. A check-in is identified by its event time in the device's current zone.
+import { isAttackOverdue, listAttackDates } from '@fernshade/core/statistics';
+import {
+	addDays,
+	compareEventTimes,
+	DAY_MS,
+	getLocalDate,
+	getWeekday,
+	listDates,
+	toEventTime,
+} from '@fernshade/core/time';
+
+/** Android holds at most 50 triggers and iOS 64. One more may be due and not yet delivered. */
+export const MAX_UPCOMING_COUNT = 48;
+const HORIZON_DAY_COUNT = 56;
+
+function listOccurrences(schedules, date) {
+	const [year, month, day] = date.split('-').map(Number);
+	return schedules
+		.filter(({ enabled, days }) => enabled && days.includes(getWeekday(date)))
+		.map((schedule) => {
+			// `Date` moves a skipped wall-clock time forward and takes the first of a repeated one.
+			const localTime = new Date(
+				year,
+				month - 1,
+				day,
+				...schedule.timeLocal.split(':').map(Number),
+			);
+			return { at: toEventTime(localTime.getTime()), schedule };
+		})
+		.sort((first, second) => compareEventTimes(first.at, second.at));
+}
+
+/** An attack in progress counts until it is overdue, so a forgotten one does not end check-ins. */
+function isDayLogged({ attacks, attackFreeDays }, at) {
+	const date = getLocalDate(at);
+	const coversDate = (attack) =>
+		attack.endAt
+			? listAttackDates(attack, { now: at, startDate: date, endDate: date }).length > 0
+			: !isAttackOverdue(attack, { now: at });
+	return attackFreeDays.some((entry) => entry.date === date) || attacks.some(coversDate);
+}
+
+/**
+ * Lists the next check-ins, earliest first and each instant once. A day that has an attack or is
+ * confirmed attack-free has none.
+ *
+ * @param {object} trackingLog - With the schedules and the entries since yesterday.
+ * @param {{ now: string }} options
+ * @returns {string[]} At most `MAX_UPCOMING_COUNT` event times, within eight weeks.
+ */
+export function listUpcomingCheckIns(trackingLog, { now }) {
+	const today = getLocalDate(now);
+	const eventTimes = new Set();
+	for (const date of listDates(today, addDays(today, HORIZON_DAY_COUNT))) {
+		for (const { at } of listOccurrences(trackingLog.checkInSchedules, date)) {
+			if (compareEventTimes(at, now) > 0 && !isDayLogged(trackingLog, at)) eventTimes.add(at);
+			if (eventTimes.size === MAX_UPCOMING_COUNT) return [...eventTimes];
+		}
+	}
+	return [...eventTimes];
+}
+
+/**
+ * Finds the latest check-in of the past 24 hours, unless the member has answered it: with an entry
+ * for its day or for today, or with an early sign since. A time that had already passed when its
+ * schedule was saved does not count.
+ *
+ * @param {object} trackingLog - With the schedules and the entries since yesterday.
+ * @param {{ now: string }} options
+ * @returns {string | null} Its event time.
+ */
+export function findDueCheckIn(trackingLog, { now }) {
+	const today = getLocalDate(now);
+	const occurrence = [addDays(today, -1), today]
+		.flatMap((date) => listOccurrences(trackingLog.checkInSchedules, date))
+		.filter(({ at, schedule }) => {
+			const ageMs = compareEventTimes(now, at);
+			return ageMs >= 0 && ageMs < DAY_MS && compareEventTimes(at, schedule.updatedAt) >= 0;
+		})
+		.at(-1);
+	if (!occurrence) return null;
+
+	const isAnswered =
+		isDayLogged(trackingLog, occurrence.at) ||
+		isDayLogged(trackingLog, now) ||
+		trackingLog.earlySigns.some(
+			({ updatedAt }) => compareEventTimes(updatedAt, occurrence.at) >= 0,
+		);
+	return isAnswered ? null : occurrence.at;
+}

@@ -1,0 +1,62 @@
+// A lock screen shows these notifications, so they name no condition, medication or post.
+import { getLocalDate } from '@fernshade/core/time';
+import i18next from 'i18next';
+
+export const CHECK_IN_ID_PREFIX = 'check-in/';
+const REPLY_ID_PREFIX = 'reply/';
+
+/** Returns a check-in's notification id. It holds the UTC offset, so it changes with the zone. */
+export const getCheckInId = (eventTime) => CHECK_IN_ID_PREFIX + eventTime;
+
+/** Returns the id prefix of one thread's reply notifications, or of all without `threadId`. */
+export const getReplyIdPrefix = (threadId = '') => REPLY_ID_PREFIX + threadId;
+
+function getDeliveryOptions(kind, isSilent) {
+	const id = isSilent ? `${kind}Silent` : kind;
+	return { isSilent, channel: { id, name: i18next.t(`inbox:channels.${id}`) } };
+}
+
+/**
+ * Builds the `LocalNotification` of a check-in.
+ *
+ * @param {string} eventTime
+ * @param {{ isSilent: boolean }} options
+ * @returns {object}
+ */
+export function buildCheckInNotification(eventTime, { isSilent }) {
+	return {
+		id: getCheckInId(eventTime),
+		title: i18next.t('checkIns:notification.title'),
+		body: i18next.t('checkIns:notification.body'),
+		data: { checkInDate: getLocalDate(eventTime) },
+		...getDeliveryOptions('checkIns', isSilent),
+	};
+}
+
+/**
+ * Builds the `LocalNotification` of a push message.
+ *
+ * @param {{ id: string, title: string, body: string, data: { threadId: string } }} message
+ * @param {{ isSilent: boolean }} options
+ * @returns {object}
+ */
+export function buildReplyNotification({ id, title, body, data }, { isSilent }) {
+	return {
+		id: `${getReplyIdPrefix(data.threadId)}/${id}`,
+		title,
+		body,
+		data,
+		...getDeliveryOptions('replies', isSilent),
+	};
+}
+
+/**
+ * Returns the route that a notification opens: the Inbox if its `data` names nothing else.
+ *
+ * @param {{ threadId?: string, checkInDate?: string }} data
+ * @returns {string}
+ */
+export function getNotificationHref({ threadId, checkInDate }) {
+	if (threadId) return `/threads/${threadId}`;
+	return checkInDate ? `/check-in?date=${checkInDate}` : '/inbox';
+}
