@@ -101,7 +101,12 @@ function checkAttackWindow(context) {
 	}
 }
 
-function checkDateOrder(context) {
+/**
+ * A Zod check that `endDate` is not before `startDate`. Either may be null.
+ *
+ * @param {{ value: { startDate: string | null, endDate: string | null }, issues: object[] }} context
+ */
+export function checkDateOrder(context) {
 	const { startDate, endDate } = context.value;
 	if (startDate !== null && endDate !== null && endDate < startDate) {
 		addIssue(context, { code: 'end_date_before_start_date', path: ['endDate'] });

@@ -20,8 +20,8 @@ import { useTrackingWrite } from './useTrackingWrite';
  * @param {(values: object) => Promise<object | null>} [options.confirmValues] - May ask the member
  *   before the write. It resolves to the values to write, or to null to keep editing.
  * @param {(writer: object, values: object) => Promise<unknown>} options.write
- * @returns {{ form: object, values: object, timeIssues: object, submit: Function, close: Function }}
- *   `close` leaves without saving, after a deletion.
+ * @returns {{ form: object, values: object, timeIssues: object, setValues: Function,
+ *   submit: Function, close: Function }} `close` leaves without saving, after a deletion.
  */
 export function useRecordForm({
 	schema,
@@ -59,11 +59,17 @@ export function useRecordForm({
 		return isSaved;
 	}
 
-	const close = useDiscardGuard(form.formState.isDirty, trySave);
+	const { isDirty, isSubmitted } = form.formState;
+	const close = useDiscardGuard(isDirty, trySave);
 
 	async function submit() {
 		if (await trySave()) close();
 	}
 
-	return { form, values, timeIssues: findTimeIssues(values, getNow()), submit, close };
+	function setValues(changes) {
+		const options = { shouldDirty: true, shouldValidate: isSubmitted };
+		for (const [name, value] of Object.entries(changes)) form.setValue(name, value, options);
+	}
+
+	return { form, values, timeIssues: findTimeIssues(values, getNow()), setValues, submit, close };
 }
