@@ -8,5 +8,6 @@ export * from './pressure.js';
 export * from './profile.js';
 export * from './records.js';
 export * from './signIn.js';
+export * from './summaryOptions.js';
 export * from './sync.js';
 export * from './trackingLog.js';

@@ -1,6 +1,6 @@
 export { renderSummaryHtml } from './html/renderSummaryHtml.js';
-export { getPrintOptions } from './pageLayout.js';
-export { getDefaultEndMonth, getSummaryDateRange, SUMMARY_MONTH_COUNT } from './summaryRange.js';
+export { getPrintOptions, getRegionPaperSize } from './pageLayout.js';
+export { getDefaultEndMonth, getStartMonth, getSummaryDateRange } from './summaryRange.js';
 export { buildSummaryViewModel } from './viewModel/buildSummaryViewModel.js';
 export {
 	formatDecimal,

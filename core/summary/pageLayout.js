@@ -13,6 +13,19 @@ const PAPER_SIZES = new Map([
 	['letter', { name: 'letter', width: 612, height: 792, contentTop: 30, contentBottom: 752 }],
 ]);
 
+/** The regions whose paper size in Unicode CLDR is US Letter. */
+const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+/**
+ * Returns the paper size that is usual in a region.
+ *
+ * @param {string | null} regionCode - ISO 3166-1 alpha-2. An unknown region uses A4.
+ * @returns {'a4' | 'letter'}
+ */
+export function getRegionPaperSize(regionCode) {
+	return LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';
+}
+
 /**
  * Returns the geometry of a paper size.
  *

@@ -6,6 +6,7 @@ import { files } from './files';
 import { getLocale } from './locale';
 import { browserLocation } from './location';
 import { notificationServices } from './notificationServices';
+import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
 
@@ -26,6 +27,7 @@ export function createBrowserServices() {
 		location: browserLocation,
 		network,
 		...notificationServices,
+		printer,
 		secureStorage,
 		sqlite,
 		systemUi: { ...systemUi, setColorScheme },

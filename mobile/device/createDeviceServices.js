@@ -3,6 +3,7 @@ import { haptics } from './haptics';
 import { getLocale } from './locale';
 import { location } from './location';
 import { network } from './network';
+import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
 import { systemUi } from './systemUi';
@@ -36,6 +37,7 @@ export function createDeviceServices({
 		location,
 		network,
 		...notificationServices,
+		printer,
 		secureStorage,
 		sqlite,
 		systemUi,

@@ -8,6 +8,7 @@ const DATE_STYLES = {
 	formatShortDate: { day: 'numeric', month: 'short', year: 'numeric' },
 	formatShortDay: { day: 'numeric', month: 'short' },
 	formatMonth: { month: 'long' },
+	formatShortMonth: { month: 'short' },
 	formatWeekday: { weekday: 'narrow' },
 };
 

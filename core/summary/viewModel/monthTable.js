@@ -82,6 +82,7 @@ export function buildMonthTable(statistics, formatters) {
 	const monthColumns = statistics.months.map((month) => ({
 		key: month.month,
 		label: formatters.formatMonth(month.month),
+		shortLabel: formatters.formatShortMonth(month.month),
 		note: getColumnNote(month, statistics, formatters),
 	}));
 	const remarks = [describeThreshold(statistics, formatters), describeUnendedDays(statistics)];

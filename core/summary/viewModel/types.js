@@ -47,7 +47,7 @@
  * @property {string | null} omissionText - Such as "top 5, and 9 more".
  * @property {string | null} emptyText - Set exactly when the section has no rows.
  *
- * @typedef {{ key: string, label: string, note?: string | null }} TableColumn
+ * @typedef {{ key: string, label: string, shortLabel?: string, note?: string | null }} TableColumn
  * @typedef {{ key: string, label: string, values: string[] }} TableRow - One value per column.
  * @typedef {BoundedSection & { columns: TableColumn[], rows: TableRow[] }} MedicationTable
  * @typedef {{ key: string, label: string, detail: string | null, value: string }} CountRow
