@@ -8,6 +8,7 @@ export const QUERY_KEYS = {
 	posts: ['community', 'posts'],
 	savedPosts: ['community', 'posts', 'saved'],
 	blocks: ['community', 'blocks'],
+	postingRights: ['community', 'postingRights'],
 	notifications: ['community', 'notifications'],
 	moderationReports: ['community', 'moderation', 'reports'],
 	hiddenPosts: ['community', 'moderation', 'hidden'],

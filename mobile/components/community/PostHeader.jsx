@@ -16,6 +16,7 @@ export default function PostHeader({ post, accessory }) {
 		post.isAuthor && t('post.yours'),
 		formatAge(post.createdAt),
 		post.editedAt && t('post.edited'),
+		post.spaceName,
 	];
 	return (
 		<View className="flex-row items-start gap-2.5">
