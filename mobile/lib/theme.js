@@ -24,7 +24,18 @@ function getPaletteName({ migraineMode, theme }, systemScheme) {
 }
 
 /**
- * Combines the member's settings with the system's. The larger of the two text scales applies.
+ * Returns the larger of the two text scales, up to the maximum. They are never multiplied.
+ *
+ * @param {number} memberScale
+ * @param {number} systemScale
+ * @returns {number}
+ */
+export function resolveTextScale(memberScale, systemScale) {
+	return Math.min(Math.max(memberScale, systemScale), MAX_TEXT_SCALE);
+}
+
+/**
+ * Combines the member's settings with the system's.
  *
  * @param {object} profile
  * @param {{ colorScheme?: string, fontScale: number, width: number, isMotionReduced: boolean }} system
@@ -33,7 +44,7 @@ function getPaletteName({ migraineMode, theme }, systemScheme) {
  */
 export function resolveTheme(profile, system) {
 	const paletteName = getPaletteName(profile, system.colorScheme);
-	const textScale = Math.min(Math.max(profile.textScale, system.fontScale), MAX_TEXT_SCALE);
+	const textScale = resolveTextScale(profile.textScale, system.fontScale);
 	return {
 		colors: COLORS[paletteName],
 		colorScheme: paletteName === 'light' ? 'light' : 'dark',

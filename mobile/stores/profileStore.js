@@ -1,10 +1,33 @@
 import { DEFAULT_PROFILE, profileChangesSchema } from '@fernshade/core/schemas';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import i18next from 'i18next';
 import { createStore } from 'zustand';
 import { fetchProfile, patchProfile } from '@/api/profile';
 import { getValue, setValue } from '@/database/keyValueRepository';
+import { showToast } from './toastStore';
 
 const STORAGE_KEY = 'profile';
+
+/** Returns the server's profile. A value that a newer server refuses must not block the others. */
+async function sendChanges(apiClient, changes) {
+	try {
+		return await patchProfile(apiClient, changes);
+	} catch (error) {
+		if (error.code !== 'invalid_request') throw error;
+		const entries = Object.entries(changes);
+		if (entries.length === 1) showToast({ message: i18next.t('settings:refused'), isError: true });
+		else for (const [key, value] of entries) await sendChanges(apiClient, { [key]: value });
+		return fetchProfile(apiClient);
+	}
+}
+
+function omitSentChanges(pendingChanges, sentChanges) {
+	if (!sentChanges) return pendingChanges;
+	const entries = Object.entries(pendingChanges ?? {}).filter(
+		([key, value]) => sentChanges[key] !== value,
+	);
+	return entries.length > 0 ? Object.fromEntries(entries) : null;
+}
 
 /**
  * Loads the member's profile and settings from the device. Changes apply and persist at once, and
@@ -42,11 +65,9 @@ export async function loadProfileStore({ database, apiClient, user }) {
 		async syncProfile() {
 			const sentChanges = get().pendingChanges;
 			const serverProfile = await (sentChanges
-				? patchProfile(apiClient, sentChanges)
+				? sendChanges(apiClient, sentChanges)
 				: fetchProfile(apiClient));
-			// A change made during the request keeps the whole set pending; sending it again is harmless.
-			const { pendingChanges } = get();
-			await saveState(serverProfile, pendingChanges === sentChanges ? null : pendingChanges);
+			await saveState(serverProfile, omitSentChanges(get().pendingChanges, sentChanges));
 		},
 	}));
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Download from 'lucide-react-native/icons/download';
 import Droplet from 'lucide-react-native/icons/droplet';
@@ -9,20 +8,29 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import LinkRow from '@/components/ui/LinkRow';
 import ListGroup from '@/components/ui/ListGroup';
-import ListRow from '@/components/ui/ListRow';
 import Screen from '@/components/ui/Screen';
+import { useTheme } from '@/context/ThemeContext';
 import { useProfile } from '@/hooks/useProfile';
+import ProfileCard from './ProfileCard';
 
 export default function MoreScreen() {
-	const { t } = useTranslation();
+	const { t } = useTranslation('settings');
+	const { isStacked } = useTheme();
 	const { cycleTracking, moderatorSpaceIds } = useProfile();
 	const renderLink = (key, icon, href) => (
-		<ListRow icon={icon} title={t(`more.${key}`)} onPress={() => router.navigate(href)} />
+		<LinkRow
+			icon={icon}
+			title={t(`more.${key}`)}
+			description={isStacked ? undefined : t(`linkDescriptions.${key}`)}
+			href={href}
+		/>
 	);
 
 	return (
 		<Screen kind="tab" title={t('tabs.more')}>
+			<ProfileCard />
 			<ListGroup title={t('more.healthGroup')}>
 				{renderLink('summary', FileText, '/summary')}
 				{renderLink('medications', Pill, '/medications')}
@@ -34,8 +42,8 @@ export default function MoreScreen() {
 				{renderLink('account', CircleUser, '/account')}
 			</ListGroup>
 			<ListGroup title={t('appName')}>
-				{moderatorSpaceIds.length > 0 && renderLink('moderation', ShieldCheck, '/moderation')}
 				{renderLink('settings', Settings, '/more/settings')}
+				{moderatorSpaceIds.length > 0 && renderLink('moderation', ShieldCheck, '/moderation')}
 				{renderLink('about', Info, '/more/about')}
 			</ListGroup>
 		</Screen>
