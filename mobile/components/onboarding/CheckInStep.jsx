@@ -1,0 +1,5 @@
+import StepScreen from './StepScreen';
+
+export default function CheckInStep() {
+	return <StepScreen name="checkIns" />;
+}
