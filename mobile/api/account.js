@@ -1,2 +1,4 @@
 export const deleteServerAccount = (client, { confirmation, shouldDeletePostBodies }) =>
 	client.delete('/me', { data: { confirmation, shouldDeletePostBodies } });
+
+export const fetchAccountExport = (client) => client.get('/me/export');

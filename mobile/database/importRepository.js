@@ -1,10 +1,11 @@
 import { planImport, SETTING_TYPES, summarizeImport } from '@fernshade/core/import';
 import { flattenTrackingLog } from '@fernshade/core/schemas';
 import { toEpochMs } from '@fernshade/core/time';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, inArray, isNotNull } from 'drizzle-orm';
 import { splitIntoBatches } from '@/lib/collections';
+import { listUnendedAttacks } from './attackRepository';
 import { getStoredRecords, selectRecords } from './recordRepository';
-import { enqueueRecords, OPEN_END_MS, SQL_BATCH_SIZE, upsertRecords } from './recordRows';
+import { enqueueRecords, SQL_BATCH_SIZE, upsertRecords } from './recordRows';
 import { records } from './tables';
 
 /** @typedef {ReturnType<typeof summarizeImport> & { skippedRows: object[] }} ImportReport */
@@ -15,7 +16,7 @@ const createReport = ({ entries, skippedRows }) => ({ ...summarizeImport(entries
 
 async function loadImportPlan(reader, { trackingLog, skippedRows }) {
 	const importedRecords = flattenTrackingLog(trackingLog);
-	const ongoingAttacks = await selectRecords(reader, eq(records.endMs, OPEN_END_MS));
+	const ongoingAttacks = await listUnendedAttacks(reader);
 	const plan = planImport(importedRecords, {
 		recordsById: await getStoredRecords(reader, listIds(importedRecords)),
 		settingRecords: await selectRecords(

@@ -1,12 +1,14 @@
 import { createTrackingLog } from '@fernshade/core/schemas';
 import { DAY_MS } from '@fernshade/core/time';
-import { isNotNull, sql } from 'drizzle-orm';
+import { count, isNotNull, sql } from 'drizzle-orm';
 import { selectRecords } from './recordRepository';
 import { getDateIndexMs } from './recordRows';
 import { records } from './tables';
 
 /** One day for any UTC offset, and one for the 24-hour early-sign and pressure windows. */
 const MARGIN_MS = 2 * DAY_MS;
+
+const PAGE_SIZE = 2000;
 
 const ENTRY_TYPES = ['attack', 'medicationDose', 'earlySign', 'attackFreeDay'];
 
@@ -40,11 +42,38 @@ export async function loadTrackingLog(reader, { startDate, endDate, includePress
 }
 
 /**
- * Loads every live record. Only export needs this.
+ * Counts the live records of each type, from the index alone.
  *
  * @param {object} reader
+ * @returns {Promise<Record<string, number>>} Only the types that occur.
+ */
+export async function countRecordsByType(reader) {
+	const rows = await reader
+		.select({ type: records.type, recordCount: count() })
+		.from(records)
+		.where(isNotNull(records.startMs))
+		.groupBy(records.type);
+	return Object.fromEntries(rows.map(({ type, recordCount }) => [type, recordCount]));
+}
+
+/**
+ * Loads every live record, in pages so that the screen stays responsive. Only export needs this.
+ *
+ * @param {object} reader
+ * @param {{ onProgress?: (progress: number) => void }} [options] - Progress is from 0 to 1.
  * @returns {Promise<object>} A tracking log, each array oldest first.
  */
-export async function loadWholeTrackingLog(reader) {
-	return createTrackingLog(await selectRecords(reader, isNotNull(records.startMs)));
+export async function loadWholeTrackingLog(reader, { onProgress } = {}) {
+	const typeCounts = await countRecordsByType(reader);
+	const totalCount = Object.values(typeCounts).reduce((sum, recordCount) => sum + recordCount, 0);
+	const recordList = [];
+	for (const [type, recordCount] of Object.entries(typeCounts)) {
+		for (let offset = 0; offset < recordCount; offset += PAGE_SIZE) {
+			const condition = sql`rowid in (select rowid from records where type = ${type} and start_ms is not null
+				order by start_ms, rowid limit ${PAGE_SIZE} offset ${offset})`;
+			recordList.push(...(await selectRecords(reader, condition)));
+			onProgress?.(recordList.length / totalCount);
+		}
+	}
+	return createTrackingLog(recordList);
 }

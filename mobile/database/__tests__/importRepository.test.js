@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { serializeLogJson } from '@fernshade/core/export';
 import { parseImportText } from '@fernshade/core/import';
 import { createTrackingLog, flattenTrackingLog } from '@fernshade/core/schemas';
@@ -44,6 +45,20 @@ describe('previewImport', () => {
 			skippedRows: [],
 		});
 		expect(await loadLog()).toEqual(createTrackingLog());
+	});
+});
+
+describe('loadWholeTrackingLog', () => {
+	it('returns each record once when equal times span several pages', async () => {
+		const { store, importFile } = await createAccount();
+		const [point] = FILE.trackingLog.painPoints;
+		const painPoints = Array.from({ length: 2500 }, () => ({ ...point, id: randomUUID() }));
+		await importFile({ trackingLog: { painPoints }, skippedRows: [] });
+
+		const onProgress = jest.fn();
+		const trackingLog = await store.read((reader) => loadWholeTrackingLog(reader, { onProgress }));
+		expect(new Set(trackingLog.painPoints.map(({ id }) => id)).size).toBe(2500);
+		expect(onProgress.mock.calls).toEqual([[0.8], [1]]);
 	});
 });
 

@@ -1,0 +1,89 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestServices } from '@/testing/createTestServices';
+import { advanceTime, openRoute, renderApp } from '@/testing/renderApp';
+
+const DIARY_FILE = {
+	fileName: 'diary.csv',
+	text: '#,Started,Lasted,Pain Level\n1,4/05/22 6:55,02h 00m,6\n2,Total',
+};
+
+async function pressControl(name, role = 'button') {
+	fireEvent.press(screen.getByRole(role, { name }));
+	await advanceTime();
+}
+
+async function openScreen(path, routes) {
+	const files = {
+		shareFile: jest.fn(),
+		pickTextFile: jest.fn(async () => DIARY_FILE),
+		deleteTemporaryFiles: async () => {},
+	};
+	const { services, user } = await renderApp({
+		path,
+		routes,
+		services: createTestServices({ files }),
+	});
+	return { files, sqlite: services.sqlite.databases.get(`${user.id}.db`) };
+}
+
+describe('ImportScreen', () => {
+	it('keeps the preview after a failed write, and then imports what Export shares', async () => {
+		const { files, sqlite } = await openScreen('/import');
+		await pressControl('Choose a file');
+		await pressControl(/4 May 2022/);
+		expect(screen.getByText('“2, Total” is not an attack with a start time.')).toBeVisible();
+
+		jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+		sqlite.pragma('query_only = on');
+		await pressControl('Import 2 entries');
+		expect(screen.getByText(/^That could not be saved/)).toBeOnTheScreen();
+		sqlite.pragma('query_only = off');
+		await pressControl('Import 2 entries');
+		expect(screen.getByLabelText('Added: 2')).toBeVisible();
+		expect(screen.queryByText(/^That could not be saved/)).toBeNull();
+
+		await openRoute('/export');
+		await pressControl('Export CSV');
+		expect(files.shareFile).toHaveBeenCalledWith({
+			fileName: expect.stringMatching(/^fernshade-log-[\d-]{10}\.csv$/),
+			mimeType: 'text/csv',
+			text: expect.stringContaining('Attack,2022-05-04 06:55,2022-05-04 08:55,120,Ended,6'),
+		});
+	});
+
+	it('ignores a cancelled picker, and names why a file was not read', async () => {
+		const { files } = await openScreen('/import');
+		files.pickTextFile.mockResolvedValueOnce(null);
+		await pressControl('Choose a file');
+
+		jest.spyOn(console, 'warn').mockImplementation(() => {});
+		files.pickTextFile.mockRejectedValueOnce({ code: 'file_too_large' });
+		await pressControl('Choose a file');
+		expect(screen.getByText(/files of up to 50\sMB/)).toBeVisible();
+
+		files.pickTextFile.mockRejectedValueOnce({ code: 'ERR_FAILED_TO_READ_DOCUMENT' });
+		await pressControl('Choose another file');
+		expect(screen.getByText('This file could not be opened')).toBeVisible();
+	});
+});
+
+describe('ExportScreen', () => {
+	it('shares nothing after Cancel, and shows a failure to share', async () => {
+		let sendResponse;
+		const response = new Promise((resolve) => (sendResponse = resolve));
+		const { files } = await openScreen('/export', { 'GET /me/export': () => response });
+		await pressControl(/JSON/, 'radio');
+		await pressControl('Export JSON');
+		expect(screen.getByRole('progressbar', { name: 'Adding your profile' })).toBeVisible();
+		await pressControl('Cancel');
+		sendResponse({ body: { profile: {} } });
+		await advanceTime();
+		expect(files.shareFile).not.toHaveBeenCalled();
+
+		jest.spyOn(console, 'warn').mockImplementation(() => {});
+		files.shareFile.mockRejectedValueOnce(new Error('No space left on device'));
+		await pressControl('Export JSON');
+		expect(screen.getByText(/^The file could not be made/)).toBeOnTheScreen();
+		expect(screen.getByRole('button', { name: 'Export JSON' })).toBeEnabled();
+	});
+});
