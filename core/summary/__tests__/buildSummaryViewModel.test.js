@@ -33,7 +33,7 @@ describe('buildSummaryViewModel', () => {
 				'1.5 | average of 2 full months | 1 previous month: 0.0',
 				'0.0 | average of 2 full months | 1 previous month: 4.0',
 				'7.0 | 1 of 2 attacks | previous 3 months: no data',
-				'4.5 h | 2 attacks | previous 3 months: no data',
+				'4.5\u00a0h | 2 attacks | previous 3 months: no data',
 			],
 		);
 	});

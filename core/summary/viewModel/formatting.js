@@ -70,9 +70,9 @@ export function formatPercent(rate) {
  */
 export function formatRoundedDuration(durationMs) {
 	const minutes = Math.round(durationMs / MINUTE_MS);
-	if (minutes < 60) return `${minutes || '<1'} min`;
+	if (minutes < 60) return `${minutes || '<1'}\u00a0min`;
 	const hours = durationMs / HOUR_MS;
-	return `${Number(hours.toFixed(hours < 10 ? 1 : 0))} h`;
+	return `${Number(hours.toFixed(hours < 10 ? 1 : 0))}\u00a0h`;
 }
 
 /**

@@ -23,10 +23,10 @@ export default function FigureTiles({ statistics }) {
 						accessible
 						role="group"
 						aria-label={`${label} ${value}`}
-						className="min-w-[28%] max-w-full grow"
+						className="min-w-[30%] max-w-full grow"
 						contentClassName="gap-0 px-3 py-2.5"
 					>
-						<Text variant="secondary" tone="muted">
+						<Text variant="caption" tone="muted">
 							{label}
 						</Text>
 						<Text variant="figure">{value}</Text>

@@ -24,8 +24,8 @@ export default function PatternsEmptyState({ statistics: { attackCount, months }
 				className="px-6"
 			/>
 			<Button
-				variant="link"
-				size="small"
+				variant="secondary"
+				className="px-6"
 				label={t('empty.import')}
 				onPress={() => router.navigate('/import')}
 			/>

@@ -74,6 +74,7 @@ export default function PreviewCalendars({ calendars: { months, weekdayLabels, l
 	const renderCell = (cell) => <DayCell cell={cell} shadeStyle={shadeStyles[cell.shade]} />;
 	return (
 		<View className="gap-3.5">
+			<Legend entries={legend} shadeStyles={shadeStyles} />
 			{months.map(({ month, title, description, weeks }) => (
 				<View key={month} accessible role="img" aria-label={description} className="gap-[3px]">
 					<Text variant="secondary" weight="semibold">
@@ -85,7 +86,6 @@ export default function PreviewCalendars({ calendars: { months, weekdayLabels, l
 					))}
 				</View>
 			))}
-			<Legend entries={legend} shadeStyles={shadeStyles} />
 		</View>
 	);
 }

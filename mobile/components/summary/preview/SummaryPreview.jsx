@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '@/components/ui/Card';
 import FernMark from '@/components/ui/FernMark';
@@ -39,6 +40,7 @@ function LabelledLine({ label, text }) {
 
 /** The content of the printed page, in the member's palette and text size. */
 function SummaryPreview({ viewModel }) {
+	const { t } = useTranslation('summary');
 	const { monthTable, cycle, medicationTable, preventives, rankings, notes } = viewModel;
 	return (
 		<Card contentClassName="gap-5 py-4">
@@ -58,7 +60,9 @@ function SummaryPreview({ viewModel }) {
 					<Text variant="secondary">{cycle.text}</Text>
 				</PreviewSection>
 			)}
-			<PreviewCalendars calendars={viewModel.calendars} />
+			<PreviewSection section={{ title: t('calendarsTitle') }}>
+				<PreviewCalendars calendars={viewModel.calendars} />
+			</PreviewSection>
 			<PreviewSection section={medicationTable}>
 				{medicationTable.rows.length > 0 && (
 					<PreviewTable
