@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import AttackDosesCard from '@/components/doses/AttackDosesCard';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import Screen from '@/components/ui/Screen';
@@ -42,6 +43,7 @@ export default function AttackDetailScreen(detail) {
 		>
 			<AttackFiguresCard {...detail} />
 			<PainTimelineCard {...detail} />
+			<AttackDosesCard {...detail} />
 			<AttackNotesCard attack={attack} />
 			<Button
 				variant="link"

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
-import { setFollowUpAttack } from '@/database/attackWrites';
+import { dismissFollowUp } from '@/database/doseWrites';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
 
@@ -13,7 +13,7 @@ export default function FollowUpCard({ attack }) {
 	const { t } = useTranslation('attacks');
 	const { formatDuration } = useFormatters();
 	const writeTracking = useTrackingWrite();
-	const dismiss = () => writeTracking((writer) => setFollowUpAttack(writer, null));
+	const dismiss = () => writeTracking((writer) => dismissFollowUp(writer, attack));
 
 	function openFollowUp() {
 		router.navigate(`/follow-up?id=${attack.id}`);

@@ -1,6 +1,7 @@
 import { RECORD_FIELDS } from '@fernshade/core/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import FollowUpDosesCard from '@/components/doses/FollowUpDosesCard';
 import Button from '@/components/ui/Button';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
@@ -16,7 +17,7 @@ function getNoteError(helpedNote) {
 		?.issues[0].message;
 }
 
-export default function FollowUpScreen({ attack: storedAttack }) {
+export default function FollowUpScreen({ attack: storedAttack, doses }) {
 	const { t } = useTranslation('attacks');
 	const [attack, saveChanges] = useAttackAutosave(storedAttack);
 	const [typedNote, setTypedNote] = useState(attack.helpedNote);
@@ -36,6 +37,7 @@ export default function FollowUpScreen({ attack: storedAttack }) {
 			<Text variant="secondary" tone="muted">
 				{t('followUp.description')}
 			</Text>
+			<FollowUpDosesCard attack={attack} doses={doses} />
 			<DisabilityField
 				value={attack.disabilityLevel}
 				onChange={(disabilityLevel) => saveChanges({ disabilityLevel })}

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sparkline from '@/components/charts/Sparkline';
+import TookMedicationButton from '@/components/doses/TookMedicationButton';
 import ButtonRow from '@/components/ui/ButtonRow';
 import ListGroup from '@/components/ui/ListGroup';
 import ListRow from '@/components/ui/ListRow';
@@ -53,7 +54,7 @@ function LatestEvents({ painPoints, doses, now }) {
 	);
 }
 
-export default function OngoingAttackCard({ attack, painPoints, doses, now }) {
+export default function OngoingAttackCard({ attack, painPoints, doses, now, onTookMedication }) {
 	const { t } = useTranslation('attacks');
 	const { formatDuration } = useFormatters();
 	const writeTracking = useTrackingWrite();
@@ -77,6 +78,7 @@ export default function OngoingAttackCard({ attack, painPoints, doses, now }) {
 				<LatestEvents painPoints={painPoints} doses={doses} now={now} />
 				<PainKeypad onSelect={handlePainLevel} />
 				<ButtonRow>
+					<TookMedicationButton hasIcon onPress={onTookMedication} />
 					<EndAttackButton variant="accent" attack={attack} />
 				</ButtonRow>
 			</View>

@@ -8,7 +8,11 @@ import EndPromptSheet from '@/components/attacks/EndPromptSheet';
 import FollowUpCard from '@/components/attacks/FollowUpCard';
 import OngoingAttackCard from '@/components/attacks/OngoingAttackCard';
 import { useLogAttack } from '@/components/attacks/useLogAttack';
+import RecentDoseCard from '@/components/doses/RecentDoseCard';
+import TookMedicationButton from '@/components/doses/TookMedicationButton';
+import { useDoseSheet } from '@/components/doses/useDoseSheet';
 import InboxButton from '@/components/inbox/InboxButton';
+import MedicationNotice from '@/components/medicationNotice/MedicationNotice';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import EmptyState from '@/components/ui/EmptyState';
@@ -30,17 +34,19 @@ export default function HomeScreen() {
 	const canPinCard = useCanPinCard();
 	const getNow = useGetNow();
 	const logAttack = useLogAttack();
+	const [doseSheet, openDoseSheet] = useDoseSheet();
 	const query = useTrackingQuery(loadHomeOverview);
 	const { now = getNow(), ongoing, followUpAttack, endPrompt, lastAttackDate } = query.data ?? {};
 
 	// Where space allows, these sit in the footer, near the thumb; otherwise they lead the content.
 	const attackCard = ongoing ? (
-		<OngoingAttackCard {...ongoing} now={now} />
+		<OngoingAttackCard {...ongoing} now={now} onTookMedication={openDoseSheet} />
 	) : (
 		followUpAttack && <FollowUpCard attack={followUpAttack} />
 	);
 	const secondaryActions = (
 		<ButtonRow>
+			{!ongoing && <TookMedicationButton onPress={openDoseSheet} />}
 			<Button
 				variant="secondary"
 				label={t('feelingOneComing')}
@@ -75,14 +81,17 @@ export default function HomeScreen() {
 			{!canPinCard && attackCard}
 			{isStacked && secondaryActions}
 			<RecoveryCard />
+			<MedicationNotice />
 			{!ongoing && (
 				<QueryBoundary query={query}>{(overview) => <WeekCard {...overview} />}</QueryBoundary>
 			)}
+			<RecentDoseCard shownDose={ongoing?.doses.at(-1)} />
 			<FirstDownloadGate>
 				{lastAttackDate === null && (
 					<EmptyState icon={Sprout} title={t('empty.title')} description={t('empty.description')} />
 				)}
 			</FirstDownloadGate>
+			{doseSheet}
 			{endPrompt && <EndPromptSheet key={endPrompt.attack.id} {...endPrompt} now={now} />}
 		</Screen>
 	);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttackAutosave } from '@/components/attacks/useAttackAutosave';
 import { useDeleteAttack } from '@/components/attacks/useDeleteAttack';
 import ChipSections from '@/components/chips/ChipSections';
+import DoseChips from '@/components/doses/DoseChips';
 import Button from '@/components/ui/Button';
 import Screen from '@/components/ui/Screen';
 import { loadAttackDetail } from '@/database/attackRepository';
@@ -78,6 +79,7 @@ export default function QuickLogScreen({ startedAttack }) {
 					value={attack.startAt}
 					onChange={(startAt) => saveChanges({ startAt })}
 				/>
+				<DoseChips attack={attack} doses={doses} />
 				<ChipSections
 					values={attack}
 					onChange={(field, chips) => saveChanges({ [field]: chips })}

@@ -1,0 +1,61 @@
+import { getMedicationKey } from '@fernshade/core/catalogs';
+import { compareEventTimes } from '@fernshade/core/time';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import Chip from '@/components/ui/Chip';
+import ChipGroup from '@/components/ui/ChipGroup';
+import Field from '@/components/ui/Field';
+import { loadQuickLogMedications } from '@/database/doseRepository';
+import { toggleAttackDose } from '@/database/doseWrites';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTrackingQuery } from '@/hooks/useTrackingQuery';
+import { useTrackingWrite } from '@/hooks/useTrackingWrite';
+import { removeDuplicates } from '@/lib/collections';
+import { describeError } from '@/lib/describeError';
+import { useDoseSheet } from './useDoseSheet';
+
+const MAX_USUAL_CHIP_COUNT = 3;
+
+/** Quick Log's medications: one tap logs a dose, and a second removes it. */
+export default function DoseChips({ attack, doses }) {
+	const { t } = useTranslation('medications');
+	const { formatElapsed, formatMedication } = useFormatters();
+	const writeTracking = useTrackingWrite();
+	const [doseSheet, openDoseSheet] = useDoseSheet();
+	const { data, error } = useTrackingQuery(loadQuickLogMedications, { attackId: attack.id });
+	const { usualMedications = [], earlierDose, now } = data ?? {};
+
+	const acuteMedications = usualMedications.filter(({ isAcute }) => isAcute);
+	const options = removeDuplicates(
+		[...acuteMedications.slice(0, MAX_USUAL_CHIP_COUNT), ...doses],
+		getMedicationKey,
+	);
+	const takenKeys = doses.map(getMedicationKey);
+	const hint =
+		earlierDose &&
+		t('dose.alreadyLogged', {
+			name: formatMedication(earlierDose),
+			elapsed: formatElapsed(compareEventTimes(now, earlierDose.takenAt)),
+		});
+	const triggerLabels =
+		data && options.length === 0
+			? { label: t('dose.took') }
+			: { label: t('dose.more'), 'aria-label': t('dose.moreLabel') };
+
+	return (
+		<Field hint={hint} error={error && describeError(error)}>
+			<ChipGroup label={t('medication')}>
+				{options.map((medication) => (
+					<Chip
+						key={getMedicationKey(medication)}
+						label={formatMedication(medication)}
+						isSelected={takenKeys.includes(getMedicationKey(medication))}
+						onPress={() => writeTracking((writer) => toggleAttackDose(writer, attack, medication))}
+					/>
+				))}
+				<Chip icon={Plus} onPress={openDoseSheet} {...triggerLabels} />
+			</ChipGroup>
+			{doseSheet}
+		</Field>
+	);
+}

@@ -1,0 +1,76 @@
+import { getLocalDate } from '@fernshade/core/time';
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '@/components/ui/Button';
+import QueryBoundary from '@/components/ui/QueryBoundary';
+import Screen from '@/components/ui/Screen';
+import Text from '@/components/ui/Text';
+import { loadMedicationUse } from '@/database/medicationNoticeRepository';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTrackingQuery } from '@/hooks/useTrackingQuery';
+import AcuteDaysChartCard from './AcuteDaysChartCard';
+import BulletListCard from './BulletListCard';
+import MonthBreakdown from './MonthBreakdown';
+import NoticeCard from './NoticeCard';
+
+export default function MedicationUseScreen() {
+	const { t } = useTranslation('medications');
+	const { formatDate } = useFormatters();
+	const [selectedMonth, setSelectedMonth] = useState(null);
+	const query = useTrackingQuery(loadMedicationUse, { selectedMonth });
+
+	const renderNotice = ({ months, hiddenUntil }) => (
+		<NoticeCard
+			months={months}
+			footer={
+				hiddenUntil && (
+					<Text variant="secondary" tone="muted" className="shrink py-2">
+						{t('notice.hiddenUntil', { date: formatDate(hiddenUntil, 'dayMonth') })}
+					</Text>
+				)
+			}
+		/>
+	);
+
+	return (
+		<Screen
+			title={t('detail.title')}
+			footer={
+				<Button
+					variant="accent"
+					size="large"
+					icon={FileText}
+					label={t('detail.summary')}
+					onPress={() => router.navigate('/summary')}
+				/>
+			}
+		>
+			<QueryBoundary query={query}>
+				{({ notice, months, monthStatistics, now }) => (
+					<>
+						{notice.isActive && renderNotice(notice)}
+						<AcuteDaysChartCard
+							months={months}
+							selectedMonth={monthStatistics.month}
+							onMonthPress={setSelectedMonth}
+						/>
+						<MonthBreakdown
+							monthStatistics={monthStatistics}
+							today={getLocalDate(now)}
+							onMonthChange={setSelectedMonth}
+						/>
+						{['counting', 'questions'].map((key) => (
+							<BulletListCard
+								key={key}
+								title={t(`detail.${key}Title`)}
+								items={t(`detail.${key}`, { returnObjects: true })}
+							/>
+						))}
+					</>
+				)}
+			</QueryBoundary>
+		</Screen>
+	);
+}
