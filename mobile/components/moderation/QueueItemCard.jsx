@@ -11,10 +11,10 @@ import DecisionButtons from './DecisionButtons';
 
 const CONTEXT_LINE_COUNT = 2;
 
-function Quotation({ label, text, numberOfLines }) {
+function Quotation({ label, labelTone = 'muted', text, numberOfLines }) {
 	return (
-		<View className="gap-0.5 rounded-lg bg-muted px-3 py-2">
-			<Text variant="caption" tone="muted" weight="semibold">
+		<View className="gap-0.5 border-l-[3px] border-border pl-3">
+			<Text variant="caption" tone={labelTone} weight="semibold">
 				{label}
 			</Text>
 			<Text variant="secondary" numberOfLines={numberOfLines}>
@@ -32,7 +32,10 @@ function ReasonTags({ reasons }) {
 				<Tag
 					key={reason}
 					tone={reason === 'harmful' ? 'pain' : 'default'}
-					label={t('reasonCount', { reason: t(`reasons.${reason}`), reportCount: count })}
+					label={t('reasonCount', {
+						reason: t(`community:report.reasons.${reason}`),
+						reportCount: count,
+					})}
 				/>
 			))}
 		</View>
@@ -45,6 +48,7 @@ export default function QueueItemCard({ item, isOffline, onSuspend }) {
 	const formatAge = useFormatAge();
 	const { post, thread, spaceName, reasons, reportedBodies = [], firstReportedAt, hiddenAt } = item;
 	const earlierBodies = reportedBodies.filter((body) => body !== post.body);
+	const replyQuery = thread ? `?replyId=${post.id}` : '';
 
 	return (
 		<Card role="article" contentClassName="gap-0 p-0">
@@ -55,7 +59,7 @@ export default function QueueItemCard({ item, isOffline, onSuspend }) {
 					age: formatAge(hiddenAt ?? firstReportedAt),
 				})}
 				accessibilityHint={t('openThread')}
-				onPress={() => router.navigate(`/threads/${post.threadId}`)}
+				onPress={() => router.navigate(`/threads/${post.threadId}${replyQuery}`)}
 				className="border-b border-border"
 			/>
 			<View className="gap-3 px-4 pb-4 pt-3">
@@ -63,16 +67,18 @@ export default function QueueItemCard({ item, isOffline, onSuspend }) {
 				{thread && (
 					<Quotation
 						label={t('inReplyTo', { name: thread.author.displayName })}
-						text={thread.body ?? t('deletedByAuthor')}
+						text={thread.body ?? t('community:post.deleted')}
 						numberOfLines={CONTEXT_LINE_COUNT}
 					/>
 				)}
 				<View className="gap-2">
 					<PostHeader post={post} />
-					<Text tone={post.body ? 'default' : 'muted'}>{post.body ?? t('deletedByAuthor')}</Text>
+					<Text tone={post.body ? 'default' : 'muted'}>
+						{post.body ?? t('community:post.deleted')}
+					</Text>
 				</View>
 				{earlierBodies.map((body) => (
-					<Quotation key={body} label={t('reportedText')} text={body} />
+					<Quotation key={body} label={t('reportedText')} labelTone="pain" text={body} />
 				))}
 				<DecisionButtons item={item} disabled={isOffline} onSuspend={onSuspend} />
 			</View>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PostHeader from '@/components/community/PostHeader';
 import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
 import Field from '@/components/ui/Field';
 import ListGroup from '@/components/ui/ListGroup';
 import SegmentedControl from '@/components/ui/SegmentedControl';
@@ -37,7 +38,10 @@ export default function SuspensionSheet({ post, onClose }) {
 				/>
 			}
 		>
-			<PostHeader post={post} />
+			<Card>
+				<PostHeader post={post} />
+				{Boolean(post.body) && <Text numberOfLines={2}>{post.body}</Text>}
+			</Card>
 			<Field label={t('duration')}>
 				<SegmentedControl
 					label={t('duration')}

@@ -18,7 +18,7 @@ export default function ProfileCard() {
 				titleWeight="semibold"
 				description={t(displayName ? 'displayName.yours' : 'displayName.optional')}
 				trailingIcon={Pencil}
-				className="pl-3"
+				className={!isStacked && 'pl-3'}
 			/>
 		</ListGroup>
 	);

@@ -2,11 +2,13 @@ import CycleSwitchRow from '@/components/cycle/CycleSwitchRow';
 import ListGroup from '@/components/ui/ListGroup';
 import { useProfile } from '@/hooks/useProfile';
 import StepScreen from './StepScreen';
+import { useOnboardingStep } from './useOnboardingStep';
 
 export default function CycleStep() {
 	const { cycleTracking } = useProfile();
+	const step = useOnboardingStep('cycle');
 	return (
-		<StepScreen name="cycle" isAnswered={cycleTracking}>
+		<StepScreen step={step} isAnswered={cycleTracking}>
 			<ListGroup>
 				<CycleSwitchRow />
 			</ListGroup>

@@ -15,10 +15,8 @@ const MOTIFS = {
 
 /** Each frond grows from `x` on the bottom edge. A negative `scaleX` mirrors it. */
 const FRONDS = [
-	{ x: 34, angle: -10, scaleX: -1.3, opacity: 0.3 },
-	{ x: 52, angle: 34, scaleX: 1.05, opacity: 0.5 },
-	{ x: 42, angle: 2, scaleX: 1.7, opacity: 0.85 },
-	{ x: 330, angle: 6, scaleX: 0.95, opacity: 0.3 },
+	{ x: 92, angle: 22, scaleX: 0.8, opacity: 0.4 },
+	{ x: 36, angle: -2, scaleX: 1.7, opacity: 0.85 },
 	{ x: 320, angle: -8, scaleX: -1.3, opacity: 0.65 },
 ];
 

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import CycleSwitchRow from '@/components/cycle/CycleSwitchRow';
+import ReplyNotifySwitchRow from '@/components/inbox/ReplyNotifySwitchRow';
 import LocationSwitchRow from '@/components/pressure/LocationSwitchRow';
 import LinkRow from '@/components/ui/LinkRow';
 import ListGroup from '@/components/ui/ListGroup';
@@ -27,6 +28,7 @@ export default function SettingsScreen() {
 					description={t('checkIns.description')}
 					href="/check-ins"
 				/>
+				<ReplyNotifySwitchRow />
 			</ListGroup>
 			<ListGroup title={t('groups.tracking')}>
 				<CycleSwitchRow />
