@@ -40,7 +40,7 @@ test('Patterns shows each rate with its counts and baseline, and a bar opens its
 		'All days near a period start, 16% · 12 of 76',
 	])
 		await expect(page.getByRole('group', { name, exact: true })).toBeVisible();
-	await expect(getText(page, /started Propranolol 80 mg on 9 Nov$/)).toBeVisible();
+	await expect(getText(page, 'Started Propranolol 80 mg on 9 Nov')).toBeVisible();
 	await expect(page.getByRole('img', { name: /^Pressure/ })).toHaveAccessibleName(
 		'Pressure, 9 Dec – 7 Jan: 1010 to 1015 hPa. Attack days: 20 Dec. Drop days: 20 Dec.',
 	);

@@ -24,6 +24,6 @@ export default [
 		profile,
 		buildRecords: generateRecords,
 		// Medications are among the last records to sync.
-		expectedText: /: started /,
+		expectedText: /^Started /,
 	}),
 ];

@@ -1,29 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
-import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import ChartFrame from './ChartFrame';
 import ChartText, { useChartFontSize } from './ChartText';
 import { createScale } from './geometry';
+import LegendEntry from './LegendEntry';
 import MonthlyBar from './MonthlyBar';
 
 const PLOT_HEIGHT = 104;
 const MAX_BAR_WIDTH = 44;
 /** WCAG's smallest pointer target. Narrower columns are not pressable. */
 const MIN_TARGET_WIDTH = 24;
-
-function KeyEntry({ symbolClassName, label }) {
-	return (
-		<View className="max-w-full flex-row items-center gap-2">
-			<View className={symbolClassName} />
-			<Text variant="caption" tone="muted" className="shrink">
-				{label}
-			</Text>
-		</View>
-	);
-}
 
 /**
  * One bar for each of 3 to 12 `months` of `computeStatistics`, showing their `valueKey`, on a card.
@@ -146,20 +135,23 @@ export default function MonthlyBarChart({
 			</ChartFrame>
 			<View className="flex-row flex-wrap gap-x-4 gap-y-0.5">
 				{threshold && (
-					<KeyEntry symbolClassName="h-px w-5 bg-muted-foreground" label={threshold.label} />
+					<LegendEntry label={threshold.label}>
+						<View className="h-px w-5 bg-muted-foreground" />
+					</LegendEntry>
 				)}
 				{isCompact && months.some(({ hasEntries }) => !hasEntries) && (
-					<KeyEntry
-						symbolClassName="h-px w-2 bg-muted-foreground"
-						label={t('monthlyChart.noEntries')}
-					/>
+					<LegendEntry label={t('monthlyChart.noEntries')}>
+						<View className="h-px w-2 bg-muted-foreground" />
+					</LegendEntry>
 				)}
-				{marks.map(({ month, label }, index) => (
-					<KeyEntry
+				{marks.map(({ label }, index) => (
+					<LegendEntry
 						key={index}
-						symbolClassName="h-2 w-2 rounded-full bg-primary"
-						label={t('monthlyChart.entry', { month: formatDate(month, 'monthShort'), text: label })}
-					/>
+
+						label={label}
+					>
+						<View className="h-2 w-2 rounded-full bg-primary" />
+					</LegendEntry>
 				))}
 			</View>
 		</View>

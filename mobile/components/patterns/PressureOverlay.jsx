@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
+import LegendEntry from '@/components/charts/LegendEntry';
 import IconButton from '@/components/ui/IconButton';
 import Text from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -16,15 +17,22 @@ const LEGEND_LINE_POINTS = [
 	{ x: 13, y: 7 },
 ];
 
-function LegendEntry({ label, children }) {
+function PressureLegend() {
+	const { t } = useTranslation('patterns');
+	const symbols = {
+		pressure: <PressureLine points={LEGEND_LINE_POINTS} />,
+		attack: <AttackMark x={7} y={7} />,
+		drop: <DropMark x={7} y={7} />,
+	};
 	return (
-		<View className="max-w-full flex-row items-center gap-1.5">
-			<Svg width={14} height={14}>
-				{children}
-			</Svg>
-			<Text variant="caption" tone="muted" className="shrink">
-				{label}
-			</Text>
+		<View aria-hidden className="flex-row flex-wrap gap-x-4 pt-2">
+			{Object.entries(symbols).map(([key, symbol]) => (
+				<LegendEntry key={key} label={t(`pressure.legend.${key}`)}>
+					<Svg width={14} height={14}>
+						{symbol}
+					</Svg>
+				</LegendEntry>
+			))}
 		</View>
 	);
 }
@@ -66,17 +74,7 @@ export default function PressureOverlay({ days }) {
 				{renderStep(pageIndex - 1, ChevronRight, t('pressure.later'))}
 			</View>
 			<PressureOverlayChart days={pageDays} dateRange={dateRange} />
-			<View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 pt-2">
-				<LegendEntry label={t('pressure.legend.pressure')}>
-					<PressureLine points={LEGEND_LINE_POINTS} />
-				</LegendEntry>
-				<LegendEntry label={t('pressure.legend.attack')}>
-					<AttackMark x={7} y={7} />
-				</LegendEntry>
-				<LegendEntry label={t('pressure.legend.drop')}>
-					<DropMark x={7} y={7} />
-				</LegendEntry>
-			</View>
+			<PressureLegend />
 		</View>
 	);
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import LegendEntry from '@/components/charts/LegendEntry';
 import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
 import { getToneColor } from '@/lib/theme';
@@ -53,12 +54,9 @@ function Legend({ entries, shadeStyles }) {
 	return (
 		<View aria-hidden className="flex-row flex-wrap gap-x-3.5 gap-y-1">
 			{entries.map(({ key, label }) => (
-				<View key={key} className="max-w-full flex-row items-center gap-1.5">
+				<LegendEntry key={key} label={label}>
 					{renderSymbol(key)}
-					<Text variant="caption" tone="muted" className="shrink">
-						{label}
-					</Text>
-				</View>
+				</LegendEntry>
 			))}
 		</View>
 	);
