@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { eventTimeSchema } from './fields.js';
 import { latitudeSchema, longitudeSchema } from './profile.js';
+import { RECORD_FIELDS } from './records.js';
 
 const decimalTextSchema = z.pipe(z.string().check(z.regex(/^-?\d+(\.\d+)?$/)), z.transform(Number));
 
@@ -14,4 +15,14 @@ export const pressureQuerySchema = z.object({
 			z.optional(eventTimeSchema),
 		),
 	),
+});
+
+const { stationId, ...readingFields } = RECORD_FIELDS.pressureReading;
+
+/** The response of `GET /pressure`, from which the app creates records. */
+export const pressureReportSchema = z.object({
+	stationId,
+	...readingFields,
+	change24hPascals: z.nullable(z.number()),
+	readings: z.array(z.object(readingFields)),
 });

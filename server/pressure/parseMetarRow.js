@@ -5,8 +5,9 @@ const MIN_PASCALS = 85_000;
 const MAX_PASCALS = 109_000;
 
 const STATION_ID_PATTERN = /^[A-Z0-9][A-Z0-9_-]{0,31}$/;
-const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
-const TIME_PATTERN = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(E[+-]?\d+)?$/;
+const TIME_PATTERN =
+	/^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/;
 // Some stations omit the space before the group.
 const Q_GROUP_PATTERN = /(?<![A-Z])Q(\d{4})(?!\d)/;
 
@@ -15,8 +16,9 @@ const parseDecimal = (text) => (DECIMAL_PATTERN.test(text) ? Number(text.replace
 
 /** METAR times are in UTC, so one without an offset is not ambiguous. */
 function parseObservationTime(text) {
-	const [, date, time, seconds = ':00', offset = 'Z'] = TIME_PATTERN.exec(text) ?? [];
-	const eventTime = `${date}T${time}${seconds}${offset}`;
+	const [, date, time, seconds = ':00', offsetHours = '+00', offsetMinutes = '00'] =
+		TIME_PATTERN.exec(text) ?? [];
+	const eventTime = `${date}T${time}${seconds}${offsetHours}:${offsetMinutes}`;
 	return eventTimeSchema.safeParse(eventTime).success ? new Date(eventTime) : null;
 }
 

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import AttackDosesCard from '@/components/doses/AttackDosesCard';
+import LinkedSignsCard from '@/components/earlySigns/LinkedSignsCard';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import Screen from '@/components/ui/Screen';
@@ -45,6 +46,7 @@ export default function AttackDetailScreen(detail) {
 			<PainTimelineCard {...detail} />
 			<AttackDosesCard {...detail} />
 			<AttackNotesCard attack={attack} />
+			<LinkedSignsCard earlySigns={detail.earlySigns} />
 			<Button
 				variant="link"
 				tone="destructive"

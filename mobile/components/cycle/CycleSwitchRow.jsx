@@ -1,7 +1,7 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
 import SwitchRow from '@/components/ui/SwitchRow';
-import { countPeriods, deleteAllPeriods } from '@/database/cycleRepository';
+import { deleteAllPeriods, listPeriods } from '@/database/cycleRepository';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
@@ -12,7 +12,7 @@ export default function CycleSwitchRow() {
 	const { cycleTracking } = useProfile();
 	const updateProfile = useUpdateProfile();
 	const writeTracking = useTrackingWrite();
-	const { data: count = 0 } = useTrackingQuery(countPeriods);
+	const count = useTrackingQuery(listPeriods).data?.length ?? 0;
 
 	async function confirmTurningOff() {
 		const choice = await showDialog({

@@ -11,8 +11,10 @@ import { useLogAttack } from '@/components/attacks/useLogAttack';
 import RecentDoseCard from '@/components/doses/RecentDoseCard';
 import TookMedicationButton from '@/components/doses/TookMedicationButton';
 import { useDoseSheet } from '@/components/doses/useDoseSheet';
+import PendingSignsCard from '@/components/earlySigns/PendingSignsCard';
 import InboxButton from '@/components/inbox/InboxButton';
 import MedicationNotice from '@/components/medicationNotice/MedicationNotice';
+import PressureCard from '@/components/pressure/PressureCard';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import EmptyState from '@/components/ui/EmptyState';
@@ -86,6 +88,8 @@ export default function HomeScreen() {
 				<QueryBoundary query={query}>{(overview) => <WeekCard {...overview} />}</QueryBoundary>
 			)}
 			<RecentDoseCard shownDose={ongoing?.doses.at(-1)} />
+			<PressureCard />
+			<PendingSignsCard />
 			<FirstDownloadGate>
 				{lastAttackDate === null && (
 					<EmptyState icon={Sprout} title={t('empty.title')} description={t('empty.description')} />

@@ -20,6 +20,7 @@ export function useLocationAccess() {
 	const { data: hasPermission = true } = useQuery({
 		queryKey: PERMISSION_QUERY_KEY,
 		queryFn: () => location.hasPermission(),
+		enabled: locationEnabled || hasAsked,
 		networkMode: 'always',
 	});
 

@@ -28,6 +28,8 @@ describe('parseMetarCsv', () => {
 			text.replaceAll(',', ', ').toUpperCase(),
 			text.replace('T11:50:00Z', ' 11:50'),
 			text.replace('T11:50:00Z', 'T12:50:00.000+01:00'),
+			text.replace('T11:50:00Z', ' 06:50:00-0500'),
+			text.replace('42.57', '4.257E+01'),
 			mapCells((cells) => cells.map((cell) => `"${cell}"`)),
 			mapCells((cells) => cells.reverse()),
 		]) {

@@ -1,0 +1,2 @@
+export const fetchPressure = (client, { latitude, longitude, since }) =>
+	client.get('/pressure', { params: { lat: latitude, lon: longitude, since } });

@@ -1,0 +1,32 @@
+import { countDaysBetween } from '@fernshade/core/time';
+import Droplet from 'lucide-react-native/icons/droplet';
+import { useTranslation } from 'react-i18next';
+import IconBadge from '@/components/ui/IconBadge';
+import ListRow from '@/components/ui/ListRow';
+import { useTheme } from '@/context/ThemeContext';
+import { useFormatPeriod } from './useFormatPeriod';
+import { openPeriodEditor } from './usePeriodActions';
+
+export default function PeriodCard({ period, previousPeriod }) {
+	const { t } = useTranslation('cycle');
+	const { isStacked } = useTheme();
+	const formatPeriod = useFormatPeriod();
+	const { startDate, endDate } = period;
+	const facts = [
+		endDate
+			? t('period.length', { count: countDaysBetween(startDate, endDate) + 1 })
+			: t('period.noEnd'),
+		previousPeriod &&
+			t('period.interval', { count: countDaysBetween(previousPeriod.startDate, startDate) }),
+	];
+	return (
+		<ListRow
+			leading={!isStacked && <IconBadge icon={Droplet} tone="cycle" />}
+			title={formatPeriod(period)}
+			titleWeight="semibold"
+			description={facts.filter(Boolean).join(' · ')}
+			onPress={() => openPeriodEditor(period)}
+			className="rounded-xl border border-border bg-card px-3 py-3"
+		/>
+	);
+}

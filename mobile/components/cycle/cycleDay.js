@@ -1,0 +1,30 @@
+import { findOverlappingPeriod } from '@fernshade/core/schemas';
+import { addDays } from '@fernshade/core/time';
+
+// The limits of one-tap suggestions. The editor accepts a period of any length.
+const MAX_SUGGESTED_LENGTH_DAYS = 14;
+const MAX_SUGGESTED_SHIFT_DAYS = 7;
+
+/**
+ * Relates a date to the periods around it. Giving `endablePeriod` that end date, or `movablePeriod`
+ * that start date, never creates an overlap.
+ *
+ * @param {object[]} periods - Oldest first.
+ * @param {string} date
+ * @returns {{ coveringPeriod: object | null, endablePeriod: object | null, movablePeriod: object | null,
+ *   isAwaitingEnd: boolean }} `isAwaitingEnd` marks the days soon after a start that has no end.
+ */
+export function getCycleDay(periods, date) {
+	const coveringPeriod = findOverlappingPeriod(periods, { startDate: date });
+	const previousPeriod = periods.filter(({ startDate }) => startDate <= date).at(-1);
+	const nextPeriod = periods.find(({ startDate }) => startDate > date);
+	const isPreviousNear = previousPeriod?.startDate > addDays(date, -MAX_SUGGESTED_LENGTH_DAYS);
+	const isNextNear = nextPeriod?.startDate <= addDays(date, MAX_SUGGESTED_SHIFT_DAYS);
+	const startedPeriod = coveringPeriod ?? (isPreviousNear ? previousPeriod : null);
+	return {
+		coveringPeriod,
+		endablePeriod: startedPeriod?.endDate === date ? null : startedPeriod,
+		movablePeriod: !coveringPeriod && isNextNear ? nextPeriod : null,
+		isAwaitingEnd: !coveringPeriod && startedPeriod?.endDate === null,
+	};
+}

@@ -1,0 +1,49 @@
+import { getLatestPressureDrop, PRESSURE_DROP_WINDOW_MS } from '@fernshade/core/statistics';
+import { compareEventTimes, HOUR_MS, toEpochMs } from '@fernshade/core/time';
+
+const getHourIndex = ({ observedAt }) => Math.floor(toEpochMs(observedAt) / HOUR_MS);
+
+/** Lists a report's readings within `windowMs` of its latest one, which is always the last. */
+function listReadings({ observedAt, pascals, readings }, windowMs) {
+	const earlierReadings = readings.filter((reading) => {
+		const ageMs = compareEventTimes(observedAt, reading.observedAt);
+		return ageMs > 0 && ageMs <= windowMs;
+	});
+	return [...earlierReadings, { observedAt, pascals }];
+}
+
+/**
+ * Reduces a `/pressure` response to what Home shows. All of it is from one station, so a change of
+ * station is never a drop.
+ *
+ * @param {object} report
+ * @returns {{ observedAt: string, pascals: number, change24hPascals: number | null,
+ *   dropPascals: number | null, readings: object[] }} `dropPascals` is null below the threshold, and
+ *   `readings` covers 24 hours.
+ */
+export function summarizeReport(report) {
+	const readings = listReadings(report, PRESSURE_DROP_WINDOW_MS);
+	const { hasDrop, dropPascals } = getLatestPressureDrop(readings);
+	return { ...report, readings, dropPascals: hasDrop ? dropPascals : null };
+}
+
+/**
+ * Chooses the readings for the member's log: the last of each hour, since some stations report far
+ * more often, and the high that a drop is measured from, so that Patterns agrees with Home.
+ *
+ * @param {object} report
+ * @param {{ isSameStation: boolean }} options - Of a new station only 24 hours are chosen: the member
+ *   may have been elsewhere before.
+ * @returns {{ observedAt: string, pascals: number }[]} Oldest first.
+ */
+export function selectReadingsToStore(report, { isSameStation }) {
+	const { readings: recentReadings, dropPascals } = summarizeReport(report);
+	const highReading = recentReadings.find(
+		({ pascals }) => pascals - report.pascals === dropPascals,
+	);
+	const readings = isSameStation ? listReadings(report, Infinity) : recentReadings;
+	const hourIndexes = readings.map(getHourIndex);
+	return readings.filter(
+		(reading, index) => reading === highReading || hourIndexes[index] !== hourIndexes[index + 1],
+	);
+}
