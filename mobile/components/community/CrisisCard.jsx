@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
 
+const preventNumberWrapping = (text) => text.replace(/(\d) (?=\d)/g, '$1\u00a0');
+
 export default function CrisisCard() {
 	return (
 		<Card title={CRISIS_SECTION.heading}>
@@ -14,7 +16,7 @@ export default function CrisisCard() {
 			<View className="gap-1">
 				{CRISIS_SECTION.items.map((resource) => (
 					<Text key={resource} variant="secondary" tone="muted" selectable>
-						{resource}
+						{preventNumberWrapping(resource)}
 					</Text>
 				))}
 			</View>

@@ -9,6 +9,7 @@ import Screen from '@/components/ui/Screen';
 import { useAccount } from '@/context/SessionContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import PagedList from './PagedList';
+import { getCachedItems } from './postCache';
 import { getFeedOptions } from './postLists';
 import PostPreviewCard from './PostPreviewCard';
 import SpaceHeader from './SpaceHeader';
@@ -16,17 +17,14 @@ import { usePostToggle } from './usePostToggle';
 import { usePublishedPost } from './usePublishedPost';
 import { useScrollToPost } from './useScrollToPost';
 
-function findCachedSpace(queryClient, spaceId) {
-	const pages = queryClient.getQueryData(QUERY_KEYS.spaces)?.pages;
-	return pages?.flatMap(({ items }) => items).find(({ id }) => id === spaceId);
-}
-
 export default function FeedScreen() {
 	const { t } = useTranslation('community');
 	const { id: spaceId } = useLocalSearchParams();
 	const { queryClient } = useAccount();
 	const list = usePagedQuery(getFeedOptions(spaceId));
-	const space = list.firstPage?.space ?? findCachedSpace(queryClient, spaceId);
+	const space =
+		list.firstPage?.space ??
+		getCachedItems(queryClient, QUERY_KEYS.spaces).find(({ id }) => id === spaceId);
 	const toggleSave = usePostToggle('isSaved');
 	const publishedId = usePublishedPost()?.id;
 	const isNewestThread = publishedId === list.items?.[0]?.id;

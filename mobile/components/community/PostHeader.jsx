@@ -7,7 +7,7 @@ import AuthorAvatar from './AuthorAvatar';
 import { useFormatAge } from './useFormatAge';
 
 /** A post's author and age. `accessory` sits at the end of the line. */
-export default function PostHeader({ post, accessory }) {
+export default function PostHeader({ post, spaceName, accessory }) {
 	const { t } = useTranslation('community');
 	const { isStacked } = useTheme();
 	const formatAge = useFormatAge();
@@ -16,7 +16,7 @@ export default function PostHeader({ post, accessory }) {
 		post.isAuthor && t('post.yours'),
 		formatAge(post.createdAt),
 		post.editedAt && t('post.edited'),
-		post.spaceName,
+		spaceName,
 	];
 	return (
 		<View className="flex-row items-start gap-2.5">

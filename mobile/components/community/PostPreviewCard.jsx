@@ -41,7 +41,7 @@ export default memo(function PostPreviewCard({ post, onToggleSave }) {
 			<Pressable role="button" onPress={openThread} className="gap-2.5 px-4 py-3 active:opacity-70">
 				{isVisible ? (
 					<>
-						<PostHeader post={post} />
+						<PostHeader post={post} spaceName={post.spaceName} />
 						<Text numberOfLines={PREVIEW_LINE_COUNT}>{post.body.replace(/\n\s+/g, '\n')}</Text>
 					</>
 				) : (

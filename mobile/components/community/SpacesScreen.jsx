@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -8,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fetchSpaces } from '@/api/community';
 import { QUERY_KEYS } from '@/api/queryKeys';
+import InboxButton from '@/components/inbox/InboxButton';
 import EmptyState from '@/components/ui/EmptyState';
-import IconButton from '@/components/ui/IconButton';
+import LinkRow from '@/components/ui/LinkRow';
 import ListGroup from '@/components/ui/ListGroup';
-import ListRow from '@/components/ui/ListRow';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -19,10 +18,6 @@ import PagedList from './PagedList';
 import SpaceCard from './SpaceCard';
 
 const renderSpace = ({ item }) => <SpaceCard space={item} />;
-
-function LinkRow({ href, ...props }) {
-	return <ListRow {...props} onPress={() => router.navigate(href)} />;
-}
 
 export default function SpacesScreen() {
 	const { t } = useTranslation('community');
@@ -32,13 +27,7 @@ export default function SpacesScreen() {
 			kind="tab"
 			title={t('tabs.community')}
 			isScrollable={false}
-			headerAccessory={
-				<IconButton
-					icon={Bookmark}
-					label={t('saved.title')}
-					onPress={() => router.navigate('/saved')}
-				/>
-			}
+			headerAccessory={<InboxButton />}
 		>
 			<PagedList
 				list={list}
@@ -49,11 +38,12 @@ export default function SpacesScreen() {
 						<Text variant="secondary" tone="muted">
 							{t('spaces.introduction')}
 						</Text>
-						{list.items?.some((space) => space.isModerator) && (
-							<ListGroup>
+						<ListGroup>
+							<LinkRow icon={Bookmark} title={t('saved.title')} href="/saved" />
+							{list.items?.some((space) => space.isModerator) && (
 								<LinkRow icon={ShieldCheck} title={t('more.moderation')} href="/moderation" />
-							</ListGroup>
-						)}
+							)}
+						</ListGroup>
 					</View>
 				}
 				ListFooterComponent={

@@ -45,16 +45,17 @@ function ThreadHeader({ post, restriction, actions, onOpenMenu }) {
 	);
 }
 
-/** The parameter `replyId` scrolls to that reply. */
+/** Opens at the reply in the parameter `replyId`, or else at the first one that is unread. */
 export default function ThreadScreen() {
 	const { t } = useTranslation('community');
 	const { id: threadId, replyId } = useLocalSearchParams();
-	const { list, post, spaceName } = useThread(threadId);
+	const { list, post, spaceName, firstUnreadReplyId } = useThread(threadId);
 	const [menuPost, setMenuPost] = useState(null);
 	const [reportedPost, setReportedPost] = useState(null);
 	const actions = usePostActions(setReportedPost);
 	const publishedPost = usePublishedPost();
-	const highlightedId = publishedPost?.parentId === threadId ? publishedPost.id : replyId;
+	const highlightedId =
+		publishedPost?.parentId === threadId ? publishedPost.id : (replyId ?? firstUnreadReplyId);
 	const scrollProps = useScrollToPost(list, highlightedId);
 	const restriction = list.firstPage && getPostingRestriction(list.firstPage);
 

@@ -6,6 +6,17 @@ const listPosts = (data) =>
 	data?.pages.flatMap(({ post, items }) => (post ? [post, ...items] : items)) ?? [];
 
 /**
+ * Gets the loaded items of a paged list without requesting it.
+ *
+ * @param {import('@tanstack/react-query').QueryClient} queryClient
+ * @param {unknown[]} queryKey
+ * @returns {object[]} Empty if the list is not loaded.
+ */
+export function getCachedItems(queryClient, queryKey) {
+	return queryClient.getQueryData(queryKey)?.pages.flatMap(({ items }) => items) ?? [];
+}
+
+/**
  * Finds a post in the loaded feeds, threads and saved posts.
  *
  * @param {import('@tanstack/react-query').QueryClient} queryClient

@@ -13,7 +13,7 @@ const TOP_MARGIN = 120;
  */
 export function useScrollToPost({ query, items }, postId) {
 	const listRef = useRef(null);
-	const scrolledPostIdRef = useRef(null);
+	const scrolledPostIdsRef = useRef(new Set());
 	const [isLaidOut, setIsLaidOut] = useState(false);
 	const isFocused = useIsFocused();
 	const index = items?.findIndex(({ id }) => id === postId) ?? -1;
@@ -26,8 +26,8 @@ export function useScrollToPost({ query, items }, postId) {
 	}, [shouldLoadPage, items, fetchNextPage]);
 
 	useEffect(() => {
-		if (index < 0 || !isFocused || !isLaidOut || scrolledPostIdRef.current === postId) return;
-		scrolledPostIdRef.current = postId;
+		if (index < 0 || !isFocused || !isLaidOut || scrolledPostIdsRef.current.has(postId)) return;
+		scrolledPostIdsRef.current.add(postId);
 		listRef.current.scrollToIndex({ index, animated: false, viewOffset: -TOP_MARGIN });
 	}, [index, isFocused, isLaidOut, postId]);
 

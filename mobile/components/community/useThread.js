@@ -1,22 +1,31 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
-import { getThreadKey } from '@/api/queryKeys';
+import { useEffect, useState } from 'react';
+import { getThreadKey, QUERY_KEYS } from '@/api/queryKeys';
+import { useMarkRepliesRead } from '@/components/inbox/useMarkRepliesRead';
 import { useAccount } from '@/context/SessionContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { findCachedPost, updateCachedPost } from './postCache';
+import { findCachedPost, getCachedItems, updateCachedPost } from './postCache';
 import { getThreadOptions } from './postLists';
 
+function findFirstUnreadReplyId(queryClient, threadId) {
+	return getCachedItems(queryClient, QUERY_KEYS.notifications)
+		.filter(({ postId, read }) => postId === threadId && !read)
+		.at(-1)?.replyId;
+}
+
 /**
- * Loads a thread and reloads it on a `reply` event or a reconnection. Until it has loaded, its
- * first post comes from the list that it was opened from.
+ * Loads a thread, reloads it on a `reply` event or a reconnection, and marks its Inbox items as
+ * read. Until it has loaded, its first post comes from the list that it was opened from.
  *
  * @param {string} threadId
- * @returns {{ list: object, post?: object, spaceName?: string }}
+ * @returns {{ list: object, post?: object, spaceName?: string, firstUnreadReplyId?: string }}
  */
 export function useThread(threadId) {
 	const { queryClient, socket } = useAccount();
 	const list = usePagedQuery(getThreadOptions(threadId));
 	const { firstPage, query } = list;
+	const [firstUnreadReplyId] = useState(() => findFirstUnreadReplyId(queryClient, threadId));
+	const { mutate: markRepliesRead } = useMarkRepliesRead();
 
 	useEffect(() => {
 		const reloadThread = () => queryClient.invalidateQueries({ queryKey: getThreadKey(threadId) });
@@ -27,12 +36,18 @@ export function useThread(threadId) {
 
 	// The feed then shows the current text and reply count without a request of its own.
 	const isFresh = useIsFocused() && !query.isStale && !query.isFetching;
-	const freshPost = isFresh && firstPage?.post;
+	const freshPost = isFresh ? firstPage?.post : undefined;
 	useEffect(() => {
 		if (freshPost) updateCachedPost(queryClient, freshPost.id, freshPost);
 	}, [queryClient, freshPost]);
 
-	if (firstPage) return { list, post: firstPage.post, spaceName: firstPage.space.name };
+	const followedReplyCount = freshPost?.isFollowing ? freshPost.replyCount : 0;
+	useEffect(() => {
+		if (followedReplyCount > 0) markRepliesRead({ threadId });
+	}, [followedReplyCount, markRepliesRead, threadId]);
+
+	if (firstPage)
+		return { list, firstUnreadReplyId, post: firstPage.post, spaceName: firstPage.space.name };
 	const { spaceName, ...cachedPost } = findCachedPost(queryClient, threadId) ?? {};
-	return { list, post: cachedPost.id && cachedPost, spaceName };
+	return { list, firstUnreadReplyId, post: cachedPost.id && cachedPost, spaceName };
 }
