@@ -20,8 +20,12 @@ export function createCheckInScheduler({ notifications, clock, database }) {
 			? await database.read((reader) => loadCheckInPlan(reader, { now: toEventTime(clock.now()) }))
 			: { dueAt: null, upcomingTimes: [] };
 
-		// The due check-in is kept, because an inexact alarm may not have fired yet.
-		const expectedIds = [dueAt, ...upcomingTimes].filter(Boolean).map(getCheckInId);
+		// The due check-in's inexact alarm may not have fired yet. It is kept, unless it is audible
+		// and `isSilent` is set.
+		const expectedIds = upcomingTimes.map(getCheckInId);
+		const dueId = dueAt && getCheckInId(dueAt);
+		if (dueId && !(isSilent && isSilentById.get(dueId) === false)) expectedIds.push(dueId);
+
 		const existingIds = await notifications.listIds();
 		const staleIds = existingIds.filter(
 			(id) => id.startsWith(CHECK_IN_ID_PREFIX) && !expectedIds.includes(id),

@@ -11,7 +11,7 @@ import {
 } from '@fernshade/core/time';
 
 /** Android holds at most 50 triggers and iOS 64. One more may be due and not yet delivered. */
-export const MAX_UPCOMING_COUNT = 48;
+const MAX_UPCOMING_COUNT = 48;
 const HORIZON_DAY_COUNT = 56;
 
 function listOccurrences(schedules, date) {

@@ -39,7 +39,13 @@ export function startNotifier(services, account) {
 	const enqueueUpdate = (update) => enqueue(() => isStopped || update()).catch(logFailure);
 	const refreshPermission = () => enqueueUpdate(permissionStore.getState().refreshStatus);
 	const updateCheckIns = () => enqueueUpdate(() => scheduleCheckIns(getDeliveryState()));
-	const reloadInbox = () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.notifications });
+
+	async function reloadInbox() {
+		const filters = { queryKey: QUERY_KEYS.notifications };
+		// Invalidation alone reuses a first request in flight, whose response may lack the reply.
+		await queryClient.cancelQueries(filters);
+		await queryClient.invalidateQueries(filters);
+	}
 
 	/** Also collects without permission, so that granting it later shows no old messages. */
 	async function receivePushMessages() {
