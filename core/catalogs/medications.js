@@ -76,3 +76,13 @@ const medicationsByNameKey = new Map(
 export function findCatalogMedication(name) {
 	return medicationsByNameKey.get(getNameKey(name)) ?? null;
 }
+
+/**
+ * Tells whether a drug is prescribed both acutely and preventively, so that the member must say which.
+ *
+ * @param {string} name
+ * @returns {boolean}
+ */
+export function isUsedBothWays(name) {
+	return findCatalogMedication(name)?.use === 'both';
+}

@@ -4,6 +4,7 @@ import {
 	getNameKey,
 	getStrengthKey,
 	hasSameName,
+	isUsedBothWays,
 } from '@fernshade/core/catalogs';
 import { getLocalDate } from '@fernshade/core/time';
 import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
@@ -49,7 +50,7 @@ export async function listMedications(reader, { now }) {
  *   the order, so chips stay where they are while it is logged.
  * @returns {Promise<{ usualMedications: object[], otherMedications: object[], now: string }>} The
  *   current list, acute and most used first, each with the `lastTakenAt` of its drug under any
- *   name; then stopped medications and those that only recent doses name.
+ *   name; then stopped medications and those that only recent doses name, as drafts.
  */
 export async function loadMedicationOptions(reader, { now, excludedAttackId }) {
 	const medications = await listMedications(reader, { now });
@@ -77,7 +78,10 @@ export async function loadMedicationOptions(reader, { now, excludedAttackId }) {
 		getNameKey(name),
 	)
 		.filter((candidate) => !usualMedications.some((usual) => hasSameName(usual, candidate)))
-		.map(pickDrugFields);
+		.map((candidate) => ({
+			...pickDrugFields(candidate),
+			isAcute: isUsedBothWays(candidate.name) ? null : candidate.isAcute,
+		}));
 	return { usualMedications, otherMedications, now };
 }
 

@@ -21,8 +21,9 @@ export default function DoseMedicationField({
 	const { t } = useTranslation('medications');
 	const { formatMedication } = useFormatters();
 	const [isSearching, setIsSearching] = useState(false);
+	const [initialMedication] = useState(medication);
 	const options = removeDuplicates(
-		medication.name ? [...usualMedications, medication] : usualMedications,
+		[...usualMedications, initialMedication, medication].filter(({ name }) => name !== ''),
 		getMedicationKey,
 	);
 

@@ -7,6 +7,7 @@ import Button from '@/components/ui/Button';
 import QueryBoundary from '@/components/ui/QueryBoundary';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
+import { useTheme } from '@/context/ThemeContext';
 import { loadMedicationUse } from '@/database/medicationNoticeRepository';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
@@ -17,6 +18,7 @@ import NoticeCard from './NoticeCard';
 
 export default function MedicationUseScreen() {
 	const { t } = useTranslation('medications');
+	const { isStacked } = useTheme();
 	const { formatDate } = useFormatters();
 	const [selectedMonth, setSelectedMonth] = useState(null);
 	const query = useTrackingQuery(loadMedicationUse, { selectedMonth });
@@ -36,7 +38,7 @@ export default function MedicationUseScreen() {
 
 	return (
 		<Screen
-			title={t('detail.title')}
+			title={t(isStacked ? 'detail.shortTitle' : 'detail.title')}
 			footer={
 				<Button
 					variant="accent"

@@ -24,6 +24,7 @@ export default function DrugClassField({ value, onChange }) {
 				fieldLabel={label}
 				label={describeDrugClass(value)}
 				trailingIcon={ChevronDown}
+				className="justify-between"
 				onPress={() => setIsOpen(true)}
 			/>
 			{isOpen && (

@@ -1,4 +1,4 @@
-import { findCatalogMedication } from '@fernshade/core/catalogs';
+import { isUsedBothWays } from '@fernshade/core/catalogs';
 import { useTranslation } from 'react-i18next';
 import Field from '@/components/ui/Field';
 import SegmentedControl from '@/components/ui/SegmentedControl';
@@ -6,7 +6,7 @@ import { getUseKey } from './medicationLabels';
 
 function getHintKey(isAcute, medicationName) {
 	if (isAcute !== null) return getUseKey(isAcute);
-	return findCatalogMedication(medicationName)?.use === 'both' ? 'bothWays' : 'unset';
+	return isUsedBothWays(medicationName) ? 'bothWays' : 'unset';
 }
 
 /** Chooses `isAcute`, and says what the choice means for the count. */

@@ -1,3 +1,4 @@
+import { createMedicationDraft } from '@fernshade/core/catalogs';
 import { addIssue, checkDateOrder, FIELD_DEFAULTS, RECORD_FIELDS } from '@fernshade/core/schemas';
 import * as z from 'zod/mini';
 import { pickDrugFields } from '@/database/medicationRepository';
@@ -9,10 +10,11 @@ export const requiredUseSchema = z.nullable(RECORD_FIELDS.medication.isAcute).ch
 	if (context.value === null) addIssue(context, { code: 'medications:use.required' });
 });
 
-/** Only a preventive has dates, so those of an acute medication are dropped before validation. */
+/** Moves a strength typed after the name into its empty field. Only a preventive has dates. */
 function toMedicationFields(values) {
 	const { startDate, endDate } = values.isAcute === false ? values : EMPTY_MEDICATION;
-	return { ...pickDrugFields(values), startDate, endDate };
+	const { name, strength } = values.strength ? values : createMedicationDraft(values.name);
+	return { ...pickDrugFields({ ...values, name, strength }), startDate, endDate };
 }
 
 export const medicationFormSchema = z.pipe(
