@@ -23,7 +23,7 @@ function LegendItem({ label, children }) {
 function Legend({ hasUnendedPeriod }) {
 	const { t } = useTranslation('cycle');
 	return (
-		<View aria-hidden className="flex-1 flex-row flex-wrap gap-x-4 py-2">
+		<View className="flex-1 flex-row flex-wrap gap-x-4 py-2">
 			<LegendItem label={t('legend.period')}>
 				<View className="h-4 w-4 rounded-full bg-cycle" />
 			</LegendItem>

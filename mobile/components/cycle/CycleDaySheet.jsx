@@ -19,7 +19,7 @@ export default function CycleDaySheet({ date, periods, onClose }) {
 	const { formatDate } = useFormatters();
 	const formatPeriod = useFormatPeriod();
 	const { markStart, moveStart, markEnd } = usePeriodActions();
-	const { coveringPeriod, endablePeriod, movablePeriod } = getCycleDay(periods, date);
+	const { coveringPeriod, endablePeriod, movablePeriod, canStart } = getCycleDay(periods, date);
 
 	function renderAction(key, icon, runAction, period) {
 		function handlePress() {
@@ -46,9 +46,8 @@ export default function CycleDaySheet({ date, periods, onClose }) {
 			<ListGroup>
 				{endablePeriod && renderAction('end', Check, markEnd, endablePeriod)}
 				{movablePeriod && renderAction('moveStart', ChevronsLeft, moveStart, movablePeriod)}
-				{coveringPeriod
-					? renderAction('edit', Pencil, openPeriodEditor, coveringPeriod)
-					: renderAction('start', Droplet, () => markStart(date))}
+				{canStart && renderAction('start', Droplet, () => markStart(date))}
+				{coveringPeriod && renderAction('edit', Pencil, openPeriodEditor, coveringPeriod)}
 			</ListGroup>
 			<ListGroup>
 				{renderAction('history', CalendarDays, () => router.dismissTo(`/history?date=${date}`))}

@@ -12,7 +12,8 @@ const MAX_SUGGESTED_SHIFT_DAYS = 7;
  * @param {object[]} periods - Oldest first.
  * @param {string} date
  * @returns {{ coveringPeriod: object | null, endablePeriod: object | null, movablePeriod: object | null,
- *   isAwaitingEnd: boolean }} `isAwaitingEnd` marks the days soon after a start that has no end.
+ *   canStart: boolean, isAwaitingEnd: boolean }} `isAwaitingEnd` marks the days soon after a start that
+ *   has no end. In their first week another start is taken as a correction, not as a new period.
  */
 export function getCycleDay(periods, date) {
 	const coveringPeriod = findOverlappingPeriod(periods, { startDate: date });
@@ -21,10 +22,15 @@ export function getCycleDay(periods, date) {
 	const isPreviousNear = previousPeriod?.startDate > addDays(date, -MAX_SUGGESTED_LENGTH_DAYS);
 	const isNextNear = nextPeriod?.startDate <= addDays(date, MAX_SUGGESTED_SHIFT_DAYS);
 	const startedPeriod = coveringPeriod ?? (isPreviousNear ? previousPeriod : null);
+	const isAwaitingEnd = !coveringPeriod && startedPeriod?.endDate === null;
+	const isJustStarted =
+		isAwaitingEnd && startedPeriod.startDate >= addDays(date, -MAX_SUGGESTED_SHIFT_DAYS);
+	const upcomingPeriod = !coveringPeriod && isNextNear ? nextPeriod : null;
 	return {
 		coveringPeriod,
 		endablePeriod: startedPeriod?.endDate === date ? null : startedPeriod,
-		movablePeriod: !coveringPeriod && isNextNear ? nextPeriod : null,
-		isAwaitingEnd: !coveringPeriod && startedPeriod?.endDate === null,
+		movablePeriod: isJustStarted ? startedPeriod : upcomingPeriod,
+		canStart: !coveringPeriod && !isJustStarted,
+		isAwaitingEnd,
 	};
 }

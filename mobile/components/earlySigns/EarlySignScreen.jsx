@@ -1,10 +1,4 @@
-import {
-	dateSchema,
-	FIELD_DEFAULTS,
-	findEventTimeIssue,
-	RECORD_FIELDS,
-} from '@fernshade/core/schemas';
-import { getLocalDate, setWallClock } from '@fernshade/core/time';
+import { FIELD_DEFAULTS, findEventTimeIssue, RECORD_FIELDS } from '@fernshade/core/schemas';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -22,16 +16,13 @@ import { useGetNow } from '@/hooks/useGetNow';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRemoveRecord } from '@/hooks/useRemoveRecord';
 import { pickChangedFields } from '@/lib/collections';
+import { getNoonOfEarlierDate } from '@/lib/routeDate';
 
 const earlySignFormSchema = z.object(RECORD_FIELDS.earlySign);
 
 function getDefaultValues({ sign, date }, now) {
 	if (sign) return { at: sign.at, signs: sign.signs, note: sign.note };
-	const isEarlierDate = dateSchema.safeParse(date).success && date < getLocalDate(now);
-	return {
-		...FIELD_DEFAULTS.earlySign,
-		at: isEarlierDate ? setWallClock(now, { date, time: '12:00' }) : now,
-	};
+	return { ...FIELD_DEFAULTS.earlySign, at: getNoonOfEarlierDate(date, now) ?? now };
 }
 
 /** Edits `sign`, or logs a new one: now, or at noon of an earlier `date`. */
@@ -93,13 +84,7 @@ export default function EarlySignScreen({ sign, date }) {
 				field="warningSigns"
 				label={t('fields.signs')}
 			/>
-			<BoundField
-				control={form.control}
-				name="note"
-				label={t('fields.note')}
-				placeholder={t('notePlaceholder')}
-				multiline
-			/>
+			<BoundField control={form.control} name="note" label={t('fields.note')} multiline />
 		</Screen>
 	);
 }

@@ -1,12 +1,9 @@
-import Gauge from 'lucide-react-native/icons/gauge';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
-import IconBadge from '@/components/ui/IconBadge';
 import ListGroup from '@/components/ui/ListGroup';
 import ListRow from '@/components/ui/ListRow';
 import Sheet from '@/components/ui/Sheet';
-import { useTheme } from '@/context/ThemeContext';
 import LocationSwitchRow from './LocationSwitchRow';
 import PressureReading from './PressureReading';
 import { usePressure } from './usePressure';
@@ -29,7 +26,6 @@ function LocationSheet({ onClose }) {
 /** The current air pressure, or why there is none. With location off it offers the switch. */
 export default function PressureCard() {
 	const { t } = useTranslation('pressure');
-	const { isStacked } = useTheme();
 	const { status, summary } = usePressure();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	return (
@@ -39,11 +35,9 @@ export default function PressureCard() {
 			) : (
 				<ListGroup>
 					<ListRow
-						leading={!isStacked && <IconBadge icon={Gauge} tone="muted" />}
 						title={t(status === 'loading' ? 'title' : 'unavailable')}
 						description={t(`statuses.${status}`)}
 						onPress={status === 'locationOff' ? () => setIsSheetOpen(true) : undefined}
-						className="px-3 py-3"
 					/>
 				</ListGroup>
 			)}
