@@ -95,6 +95,7 @@ test('turning tracking off hides the cycle, and keeps it unless the member delet
 	const page = await openApp(member, { ...BERLIN_DEVICE, path: '/more/settings' });
 	const trackingSwitch = page.getByRole('switch', { name: /^Cycle tracking/ });
 	async function turnOff(choice) {
+		await expect(trackingSwitch).toBeChecked();
 		await trackingSwitch.click();
 		await getButton(page, `Turn off and ${choice} it`).click();
 		await expect(trackingSwitch).not.toBeChecked();

@@ -48,7 +48,7 @@ export default function CycleScreen() {
 	const query = useTrackingQuery(loadCycle);
 	const { periods = [], today = getLocalDate(getNow()) } = query.data ?? {};
 	const listItems = periods
-		.map((period, index) => ({ id: period.id, period, previousPeriod: periods[index - 1] }))
+		.map((period, index) => ({ id: period.id, period, nextPeriod: periods[index + 1] }))
 		.reverse();
 
 	return (

@@ -1,10 +1,11 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
 import SwitchRow from '@/components/ui/SwitchRow';
+import { useAccount } from '@/context/SessionContext';
 import { deleteAllPeriods, listPeriods } from '@/database/cycleRepository';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
-import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
+import { reportFailedWrite } from '@/lib/reportFailedWrite';
 import { showDialog } from '@/stores/overlayStore';
 
 export default function CycleSwitchRow() {
@@ -12,9 +13,11 @@ export default function CycleSwitchRow() {
 	const { cycleTracking } = useProfile();
 	const updateProfile = useUpdateProfile();
 	const writeTracking = useTrackingWrite();
-	const count = useTrackingQuery(listPeriods).data?.length ?? 0;
+	const { trackingStore } = useAccount();
 
 	async function confirmTurningOff() {
+		const count = (await trackingStore.read(listPeriods)).length;
+		if (count === 0) return true;
 		const choice = await showDialog({
 			title: t('turnOff.title'),
 			description: t('turnOff.description', { count }),
@@ -29,7 +32,8 @@ export default function CycleSwitchRow() {
 	}
 
 	async function setTracking(isOn) {
-		if (isOn || count === 0 || (await confirmTurningOff())) updateProfile({ cycleTracking: isOn });
+		if (isOn || (await confirmTurningOff().catch(reportFailedWrite)))
+			updateProfile({ cycleTracking: isOn });
 	}
 
 	return (

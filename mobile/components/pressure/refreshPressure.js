@@ -78,7 +78,11 @@ async function requestReport({ apiClient, database, trackingStore }, position, r
 export async function refreshPressure(account, { clock, location, isOnline }) {
 	const { database, profileStore } = account;
 	const isEnabled = () => profileStore.getState().profile.locationEnabled;
-	if (!isEnabled() || !(await location.hasPermission())) return { status: 'locationOff' };
+	if (!isEnabled() || !(await location.hasPermission())) {
+		// A permission revoked in the phone's settings also clears the coordinates.
+		await savePosition(profileStore, { latitude: null, longitude: null });
+		return { status: 'locationOff' };
+	}
 
 	const state = await database.read((reader) => getValue(reader, STATE_KEY));
 	// The absolute value keeps a clock that was set back from blocking requests.

@@ -152,6 +152,15 @@ describe('refreshPressure', () => {
 		expect(apiClient.get).not.toHaveBeenCalled();
 	});
 
+	it('clears the coordinates once the permission is revoked', async () => {
+		const { refresh, location, profileStore } = await createFixture();
+		await refresh();
+		expect(profileStore.getState().profile).toMatchObject({ locationLat: 52.5, locationLon: 13.4 });
+		location.hasPermission = async () => false;
+		expect(await refresh()).toEqual({ status: 'locationOff' });
+		expect(profileStore.getState().profile).toMatchObject({ locationLat: null, locationLon: null });
+	});
+
 	it('stores nothing from a malformed response', async () => {
 		const { refresh, apiClient, listReadings } = await createFixture();
 		apiClient.get.mockResolvedValue('<html>Sign in to Wi-Fi</html>');
