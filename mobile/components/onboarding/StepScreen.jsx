@@ -8,12 +8,17 @@ import StepHeader from './StepHeader';
 import StepIllustration from './StepIllustration';
 
 /** The shell of a `step` from `useOnboardingStep`. Its main button offers to skip until `isAnswered`. */
-export default function StepScreen({ step, isAnswered, children }) {
+export default function StepScreen({ step, isAnswered, scrollRef, children }) {
 	const { t } = useTranslation('onboarding');
 	const { isStacked } = useTheme();
 	const { name, stepNumber, stepCount, completeStep, skipAllSteps } = step;
 	const continueLabel = t(stepNumber < stepCount ? 'continue' : 'finish');
 
+	const description = (
+		<Text variant={isStacked ? 'secondary' : 'body'} tone="muted">
+			{t(`${name}.description`)}
+		</Text>
+	);
 	const footer = (
 		<View className="gap-1">
 			<Button
@@ -31,21 +36,18 @@ export default function StepScreen({ step, isAnswered, children }) {
 	);
 
 	return (
-		<Screen contentClassName="gap-4 pt-2" footer={footer}>
+		<Screen contentClassName="gap-4 pt-2" footer={footer} scrollRef={scrollRef}>
 			<StepHeader stepNumber={stepNumber} stepCount={stepCount} />
 			{!isStacked && <StepIllustration name={name} />}
 			<View className="gap-2">
 				<Text role="heading" aria-level={1} variant={isStacked ? 'title' : 'figure'}>
 					{t(`${name}.title`)}
 				</Text>
-				{!isStacked && <Text tone="muted">{t(`${name}.description`)}</Text>}
+				{!isStacked && description}
 			</View>
 			{children}
-			{isStacked && (
-				<Text variant="secondary" tone="muted">
-					{t(`${name}.description`)}
-				</Text>
-			)}
+			{/* With large text the description would push the control out of view. */}
+			{isStacked && description}
 		</Screen>
 	);
 }

@@ -3,7 +3,10 @@ import * as z from 'zod/mini';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
-const formSchema = z.object({ displayName: displayNameSchema });
+const requiredNameSchema = z.object({ displayName: displayNameSchema });
+const optionalNameSchema = z.object({
+	displayName: z.pipe(z.string().check(z.trim()), z.union([z.literal(''), displayNameSchema])),
+});
 
 /**
  * Runs the form of `DisplayNameField`.
@@ -14,14 +17,12 @@ const formSchema = z.object({ displayName: displayNameSchema });
 export function useDisplayNameForm() {
 	const { displayName } = useProfile();
 	const updateProfile = useUpdateProfile();
-	const form = useSchemaForm(formSchema, { displayName: displayName ?? '' });
+	const form = useSchemaForm(displayName ? requiredNameSchema : optionalNameSchema, {
+		displayName: displayName ?? '',
+	});
 
 	async function saveName() {
-		if (displayName === null && form.getValues('displayName').trim() === '') {
-			form.clearErrors();
-			return true;
-		}
-		await form.handleSubmit((changes) => updateProfile(changes))();
+		await form.handleSubmit((changes) => changes.displayName && updateProfile(changes))();
 		return !form.getFieldState('displayName').invalid;
 	}
 
