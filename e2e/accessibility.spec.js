@@ -4,9 +4,9 @@
 //   mainAction  (page) => the locator of the control that must stay reachable
 //   openInMode  ({ openApp, applyMode }) => page; replaces `open` for a signed-out or offline screen
 import { readdirSync } from 'node:fs';
-import { applyDisplayMode, DISPLAY_MODES } from './support/displayModes.js';
+import { applyDisplayMode, COLORS, DISPLAY_MODES } from './support/displayModes.js';
 import { expect, test } from './support/fixtures.js';
-import { findClippedTexts, findViolations } from './support/layoutChecks.js';
+import { findBrighterColors, findClippedTexts, findViolations } from './support/layoutChecks.js';
 import { saveScreenshots } from './support/screenshots.js';
 
 const fileNames = readdirSync(new URL('screens', import.meta.url));
@@ -21,6 +21,11 @@ async function checkScreen(page, screen, mode) {
 		.poll(() => findClippedTexts(page), `clipped text, ${mode.name}`)
 		.toEqual([]);
 	expect.soft(await findViolations(page), `violations, ${mode.name}`).toEqual([]);
+	if (mode.palette === 'migraine') {
+		expect
+			.soft(await findBrighterColors(page, COLORS.migraine.foreground), 'bright colors')
+			.toEqual([]);
+	}
 	await screen.mainAction(page).click({ trial: true });
 }
 

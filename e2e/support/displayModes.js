@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { callApi } from './api.js';
 import { DEVICE_OPTIONS } from './browser.js';
 
-const COLORS = JSON.parse(
+export const COLORS = JSON.parse(
 	readFileSync(new URL('../../mobile/constants/colors.json', import.meta.url)),
 );
 
@@ -15,7 +15,8 @@ export const DISPLAY_MODES = [
 	{ name: 'large-text', palette: 'dark', textScale: 2, viewport: { width: 320, height: 700 } },
 ];
 
-function toRgb(hexColor) {
+/** Converts a hex color to the notation of computed styles. */
+export function toRgb(hexColor) {
 	return `rgb(${hexColor
 		.match(/\w\w/g)
 		.map((channel) => parseInt(channel, 16))

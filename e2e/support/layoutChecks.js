@@ -58,3 +58,26 @@ export function findClippedTexts(page) {
 		return clippedTexts;
 	});
 }
+
+/** Lists the painted colors that have a channel brighter than every channel of `brightestColor`. */
+export function findBrighterColors(page, brightestColor) {
+	return page.evaluate((hexColor) => {
+		const maxChannel = Math.max(...hexColor.match(/\w\w/g).map((hex) => parseInt(hex, 16)));
+		const colors = [...document.querySelectorAll('body, body *:not(aside, aside *)')]
+			.filter((element) => element.checkVisibility())
+			.flatMap((element) => {
+				const { backgroundColor, borderTopColor, borderTopWidth, color, fill, stroke } =
+					getComputedStyle(element);
+				const hasText = [...element.childNodes].some(
+					(node) => node.nodeType === Node.TEXT_NODE && node.data.trim(),
+				);
+				return element instanceof SVGElement
+					? [fill, stroke]
+					: [backgroundColor, hasText && color, borderTopWidth !== '0px' && borderTopColor];
+			});
+		return [...new Set(colors)].filter((color) => {
+			const [red, green, blue, alpha = 1] = /^rgb/.test(color) ? color.match(/[\d.]+/g) : [0, 0, 0];
+			return Math.max(red, green, blue) * alpha > maxChannel;
+		});
+	}, brightestColor);
+}

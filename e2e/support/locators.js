@@ -11,3 +11,7 @@ export function getText(scope, text) {
 
 /** Switches to one of the five tabs. */
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Locates a switch by the start of its name, which a description may follow. */
+export const getSwitch = (scope, title) =>
+	scope.getByRole('switch', { name: new RegExp(`^${title}`) });
