@@ -19,9 +19,9 @@ export default function TextField({ label, hint, error, value, onChange, classNa
 				placeholderTextColor={colors.mutedForeground}
 				cursorColor={colors.primary}
 				textAlignVertical={props.multiline ? 'top' : 'center'}
-				style={{ fontSize: getFontMetrics('body', textScale).fontSize }}
+				style={{ color: colors.foreground, fontSize: getFontMetrics('body', textScale).fontSize }}
 				className={cn(
-					'rounded-xl border bg-card px-4 py-3 text-foreground web:outline-none placeholder:text-muted-foreground',
+					'rounded-xl border bg-card px-4 py-3 web:outline-none',
 					props.multiline ? 'min-h-24' : 'min-h-12',
 					error ? 'border-destructive focus:border-2' : 'border-border focus:border-primary',
 					className,
