@@ -10,6 +10,7 @@ const COMMON_NAMES = [
 	'Rizatriptan',
 	'Naproxen',
 ];
+const SUBSTRING_RANK = 3;
 const TRAILING_STRENGTH_PATTERN = / (\d[\d.,/]{0,20}) ?(mg|mcg|g|ml)$/i;
 
 /**
@@ -51,14 +52,15 @@ function getMatchRank(name, queryKey) {
 	].indexOf(true);
 }
 
-/** Lists the matching generic and brand names, best match first. */
+/** Lists matching names, best first. Mid-word matches are a fallback, as they invite mix-ups. */
 function searchCatalogNames(queryKey) {
 	const compareRanks = (first, second) => first.rank - second.rank || first.index - second.index;
-	return MEDICATION_CATALOG.flatMap(({ name, brandNames }) => [name, ...brandNames])
+	const matches = MEDICATION_CATALOG.flatMap(({ name, brandNames }) => [name, ...brandNames])
 		.map((name, index) => ({ name, index, rank: getMatchRank(name, queryKey) }))
 		.filter(({ rank }) => rank >= 0)
-		.sort(compareRanks)
-		.map(({ name }) => name);
+		.sort(compareRanks);
+	const wordMatches = matches.filter(({ rank }) => rank < SUBSTRING_RANK);
+	return (wordMatches.length > 0 ? wordMatches : matches).map(({ name }) => name);
 }
 
 /**

@@ -34,6 +34,11 @@ describe('searchMedications', () => {
 		assert.deepEqual(searchNames('paracet'), ['Acetaminophen (paracetamol)']);
 	});
 
+	it('matches inside a word only when no word starts with the query', () => {
+		assert.deepEqual(searchNames('tyl'), ['Tylenol', 'Tylenol 3']);
+		assert.deepEqual(searchNames('triptyl'), ['Amitriptyline', 'Nortriptyline']);
+	});
+
 	it('ranks a single drug before its combinations', () => {
 		assert.deepEqual(searchNames('NAPROXEN '), ['Naproxen', 'Sumatriptan + naproxen']);
 	});

@@ -27,6 +27,7 @@ export default function RatedDoseList({ attack, doses }) {
 				<ListRow
 					title={name}
 					value={time}
+					trailingIcon={isStacked ? null : undefined}
 					aria-label={t('dose.editLabel', { name, time })}
 					onPress={() => router.navigate(`/dose-editor?id=${dose.id}`)}
 					className="min-h-11 py-2"

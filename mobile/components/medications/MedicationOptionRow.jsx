@@ -3,6 +3,7 @@ import { compareEventTimes } from '@fernshade/core/time';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import ListRow from '@/components/ui/ListRow';
+import { useTheme } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGetNow } from '@/hooks/useGetNow';
 import { describeDrugClass, joinDetails } from './medicationLabels';
@@ -11,6 +12,7 @@ import { describeDrugClass, joinDetails } from './medicationLabels';
 export default function MedicationOptionRow({ medication, onSelect }) {
 	const { t } = useTranslation('medications');
 	const { formatElapsed, formatMedication } = useFormatters();
+	const { isStacked } = useTheme();
 	const getNow = useGetNow();
 	const { name, drugClass, isAcute, lastTakenAt } = medication;
 
@@ -29,7 +31,7 @@ export default function MedicationOptionRow({ medication, onSelect }) {
 			title={formatMedication(medication)}
 			titleWeight="medium"
 			description={joinDetails(isAcute === false && t('use.preventive'), describeMedication())}
-			trailingIcon={Plus}
+			trailingIcon={isStacked ? null : Plus}
 			onPress={() => onSelect(medication)}
 		/>
 	);

@@ -5,7 +5,6 @@ import {
 	searchMedications,
 } from '@fernshade/core/catalogs';
 import { nameSchema } from '@fernshade/core/schemas';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -73,7 +72,7 @@ export default function MedicationSearch({
 							description={t('search.typedDescription')}
 							tone="primary"
 							titleWeight="medium"
-							trailingIcon={Plus}
+							trailingIcon={null}
 							onPress={() => onSelect(typedMedication)}
 						/>
 					)}
