@@ -3,7 +3,7 @@ import { displayNameSchema } from '@fernshade/core/schemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
-import BoundField from '@/components/ui/BoundField';
+import DisplayNameField from '@/components/settings/DisplayNameField';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Screen from '@/components/ui/Screen';
@@ -31,14 +31,7 @@ export default function FirstPostStep() {
 			footer={<Button label={t('guidelines.accept')} onPress={acceptGuidelines} />}
 		>
 			{form.formState.defaultValues.displayName === '' && (
-				<BoundField
-					control={form.control}
-					name="displayName"
-					label={t('guidelines.displayName')}
-					hint={t('guidelines.displayNameHint')}
-					autoCapitalize="words"
-					autoCorrect={false}
-				/>
+				<DisplayNameField control={form.control} />
 			)}
 			<Card title={COMMUNITY_GUIDELINES.title}>
 				{GUIDELINE_RULES.map((rule, index) => (
