@@ -53,10 +53,11 @@ export function buildReplyNotification({ id, title, body, data }, { isSilent }) 
 /**
  * Returns the route that a notification opens: the Inbox if its `data` names nothing else.
  *
- * @param {{ threadId?: string, checkInDate?: string }} data
+ * @param {{ threadId?: string, notificationId?: string, checkInDate?: string }} data -
+ *   `notificationId` is the id of the reply in `threadId`.
  * @returns {string}
  */
-export function getNotificationHref({ threadId, checkInDate }) {
-	if (threadId) return `/threads/${threadId}`;
+export function getNotificationHref({ threadId, notificationId, checkInDate }) {
+	if (threadId) return `/threads/${threadId}?replyId=${notificationId}`;
 	return checkInDate ? `/check-in?date=${checkInDate}` : '/inbox';
 }

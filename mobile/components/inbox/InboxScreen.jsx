@@ -23,9 +23,9 @@ export default function InboxScreen() {
 	const { replies, unreadReplyCount, checkInDueAt } = useInbox();
 	const { mutate: markRead, isPending } = useMarkRepliesRead();
 
-	function openThread(threadId) {
+	function openThread({ id: notificationId, postId: threadId }) {
 		markRead({ threadId });
-		router.navigate(getNotificationHref({ threadId }));
+		router.navigate(getNotificationHref({ threadId, notificationId }));
 	}
 
 	const footer = unreadReplyCount > 0 && (
@@ -42,7 +42,7 @@ export default function InboxScreen() {
 			<PagedList
 				list={replies}
 				renderItem={({ item }) => (
-					<ReplyCard notification={item} onPress={() => openThread(item.postId)} />
+					<ReplyCard notification={item} onPress={() => openThread(item)} />
 				)}
 				ListHeaderComponent={
 					<>
