@@ -47,7 +47,7 @@ export default function SummaryOptionsSheet({ options, onClose }) {
 				label={t('options.printedName')}
 				hint={t('options.printedNameHint')}
 				autoCapitalize="words"
-				autoComplete="name"
+
 				autoCorrect={false}
 			/>
 			<ListGroup title={t('options.include')}>

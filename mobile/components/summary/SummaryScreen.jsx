@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import FirstDownloadGate from '@/components/account/FirstDownloadGate';
 import Banner from '@/components/ui/Banner';
 import ListGroup from '@/components/ui/ListGroup';
 import QueryBoundary from '@/components/ui/QueryBoundary';
@@ -30,6 +31,7 @@ export default function SummaryScreen() {
 			title={t('more.summary')}
 			footer={query.data && <SummaryActions params={params} now={query.data.now} />}
 		>
+			<FirstDownloadGate />
 			<QueryBoundary query={query}>
 				{({ now, options, viewModel }) => (
 					<>
