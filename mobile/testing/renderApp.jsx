@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createAppRoot } from '@/createAppRoot';
 import { hideToast } from '@/stores/toastStore';
@@ -85,5 +85,11 @@ export async function advanceTime(durationMs = 200) {
 /** Navigates the rendered app and lets the screen load. */
 export async function openRoute(path) {
 	act(() => router.navigate(path));
+	await advanceTime();
+}
+
+/** Presses a button by its name and lets the app respond. */
+export async function pressButton(name) {
+	fireEvent.press(screen.getByRole('button', { name }));
 	await advanceTime();
 }
