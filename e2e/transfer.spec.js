@@ -32,10 +32,9 @@ test('a JSON export has the account, and restores the same log in another accoun
 		profile: { displayName: 'Maya' },
 		records: buildLogRecords(),
 	});
-	const { fileName, text } = await downloadExport(
-		await openApp(member, { path: '/export' }),
-		'JSON',
-	);
+	const exportPage = await openApp(member, { path: '/export' });
+	await expect(getCountRow(exportPage, 'Attacks: 1')).toBeVisible();
+	const { fileName, text } = await downloadExport(exportPage, 'JSON');
 	const exported = JSON.parse(text);
 	expect(fileName).toMatch(/^fernshade-log-\d{4}-\d\d-\d\d\.json$/);
 	expect(exported).toMatchObject({
