@@ -9,6 +9,11 @@ import migrationBundle from './migrations/migrations';
  * @property {() => Promise<void>} close
  */
 
+// Record ids are random, so a bulk write changes most pages of the id index. Large pages, and a
+// cache that holds a ten-year index, keep the number of file operations low.
+const CONNECTION_PRAGMAS =
+	'pragma secure_delete = on; pragma page_size = 32768; pragma cache_size = -16000';
+
 async function applyMigrations(connection) {
 	const scripts = Object.values(migrationBundle.migrations);
 	const [[storedVersion]] = await connection.execute('pragma user_version', []);
@@ -31,7 +36,7 @@ async function applyMigrations(connection) {
  */
 export async function openDatabase(connection) {
 	try {
-		await connection.executeScript('pragma secure_delete = on');
+		await connection.executeScript(CONNECTION_PRAGMAS);
 		await applyMigrations(connection);
 	} catch (error) {
 		await connection.close();

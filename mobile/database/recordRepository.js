@@ -1,5 +1,5 @@
 // Reads that apply to every record type. `reader` is a Drizzle handle or transaction.
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { splitIntoBatches } from '@/lib/collections';
 import { SQL_BATCH_SIZE } from './recordRows';
 import { records } from './tables';
@@ -36,7 +36,8 @@ export async function selectRecords(
 export async function getStoredRecords(reader, ids) {
 	const recordsById = new Map();
 	for (const batch of splitIntoBatches(ids, SQL_BATCH_SIZE)) {
-		for (const record of await selectRecords(reader, inArray(records.id, batch))) {
+		const batchIds = sql`(select value from json_each(${JSON.stringify(batch)}))`;
+		for (const record of await selectRecords(reader, inArray(records.id, batchIds))) {
 			recordsById.set(record.id, record);
 		}
 	}

@@ -48,16 +48,24 @@ function getEndMs(record) {
 	return record.endAt ? toEpochMs(record.endAt) : OPEN_END_MS;
 }
 
+/** Returns the values of a record's row, in the column order of `records`. */
 function toRow(record) {
-	return {
-		id: record.id,
-		type: record.type,
-		updatedAt: record.updatedAt,
-		body: record,
-		startMs: record.deleted ? null : getStartMs(record),
-		endMs: record.deleted ? null : getEndMs(record),
-		attackId: record.attackId ?? null,
-	};
+	return [
+		record.id,
+		record.type,
+		record.updatedAt,
+		JSON.stringify(record),
+		record.deleted ? null : getStartMs(record),
+		record.deleted ? null : getEndMs(record),
+		record.attackId ?? null,
+	];
+}
+
+/** Selects `rows` from one JSON parameter, which builds and binds far faster than one per value. */
+function selectRows(rows) {
+	const columns = rows[0].map((_, index) => `value ->> ${index}`).join(', ');
+	// Without a WHERE clause, SQLite would parse a following ON CONFLICT as a join constraint.
+	return sql`select ${sql.raw(columns)} from json_each(${JSON.stringify(rows)}) where true`;
 }
 
 /**
@@ -71,7 +79,7 @@ export async function upsertRecords(transaction, recordList) {
 	for (const batch of splitIntoBatches(recordList, SQL_BATCH_SIZE)) {
 		await transaction
 			.insert(records)
-			.values(batch.map(toRow))
+			.select(selectRows(batch.map(toRow)))
 			.onConflictDoUpdate({
 				target: records.id,
 				set: {
@@ -97,7 +105,7 @@ export async function enqueueRecords(transaction, recordList) {
 	for (const batch of splitIntoBatches(recordList, SQL_BATCH_SIZE)) {
 		await transaction
 			.insert(syncQueue)
-			.values(batch.map(({ id, updatedAt }) => ({ recordId: id, updatedAt })))
+			.select(selectRows(batch.map(({ id, updatedAt }) => [id, updatedAt, null])))
 			.onConflictDoUpdate({
 				target: syncQueue.recordId,
 				set: { updatedAt: sql`excluded.updated_at`, rejection: null },
