@@ -91,15 +91,24 @@ async function dequeueVersions(transaction, versions) {
 }
 
 /**
- * Stores each server record whose `updatedAt` is at least the local one, and clears its queue
- * entry. A record that this app version cannot parse, such as one of a newer type, is skipped.
+ * Validates records from the server, skipping any that this app version cannot parse, such as one
+ * of a newer type.
+ *
+ * @param {unknown[]} serverRecords
+ * @returns {object[]}
+ */
+export function parseServerRecords(serverRecords) {
+	return serverRecords.flatMap((record) => parseRecord(record).data ?? []);
+}
+
+/**
+ * Stores each server record whose `updatedAt` is at least the local one, and clears its queue entry.
  *
  * @param {object} transaction
- * @param {object[]} serverRecords
+ * @param {object[]} parsedRecords - From `parseServerRecords`; versions of one id oldest first.
  * @returns {Promise<number>} The number of rows that changed.
  */
-export async function mergeServerRecords(transaction, serverRecords) {
-	const parsedRecords = serverRecords.flatMap((record) => parseRecord(record).data ?? []);
+export async function mergeServerRecords(transaction, parsedRecords) {
 	const ids = parsedRecords.map((record) => record.id);
 	const localRecords = await getStoredRecords(transaction, ids);
 
@@ -142,7 +151,7 @@ export async function applyPushResults(transaction, sentRecords, results) {
 		}
 	}
 	await dequeueVersions(transaction, appliedRecords);
-	return mergeServerRecords(transaction, returnedRecords);
+	return mergeServerRecords(transaction, parseServerRecords(returnedRecords));
 }
 
 /**

@@ -1,11 +1,17 @@
 import {
 	getCheckpoint,
 	mergeServerRecords,
+	parseServerRecords,
 	resetSyncState,
 	updateCheckpoint,
 } from '@/database/syncRepository';
+import { waitForAll } from '@/lib/waitForAll';
 
-function commitPage(run, { records, cursor, hasMore }) {
+// A commit rewrites most of the id index whatever its size, so slow storage needs fewer commits.
+// The limit bounds how long a member's own write waits behind one.
+const MAX_BATCH_RECORD_COUNT = 4000;
+
+function commitBatch(run, { records, cursor, hasMore }) {
 	return run.commit(async (transaction) => {
 		const changedRowCount = await mergeServerRecords(transaction, records);
 		await updateCheckpoint(
@@ -17,19 +23,32 @@ function commitPage(run, { records, cursor, hasMore }) {
 }
 
 async function pullPages(run) {
-	const { cursor } = await run.read(getCheckpoint);
-	let page = await run.syncApi.pullRecords(cursor);
+	let { cursor } = await run.read(getCheckpoint);
 	let receivedCount = 0;
+	let isCommitting = false;
 
-	while (page.hasMore) {
-		receivedCount += page.records.length;
-		run.setStatus({
-			downloadProgress: { receivedCount, totalCount: receivedCount + page.remainingCount },
-		});
-		// The next page downloads while this one is written.
-		[, page] = await Promise.all([commitPage(run, page), run.syncApi.pullRecords(page.cursor)]);
+	/** Downloads one page, and further pages for as long as the previous batch is committing. */
+	async function downloadBatch() {
+		const records = [];
+		let page;
+		do {
+			page = await run.syncApi.pullRecords(cursor);
+			records.push(...parseServerRecords(page.records));
+			cursor = page.cursor;
+			receivedCount += page.records.length;
+			const totalCount = receivedCount + page.remainingCount;
+			if (page.hasMore) run.setStatus({ downloadProgress: { receivedCount, totalCount } });
+		} while (page.hasMore && isCommitting && records.length < MAX_BATCH_RECORD_COUNT);
+		return { ...page, records };
 	}
-	await commitPage(run, page);
+
+	let batch = await downloadBatch();
+	while (batch.hasMore) {
+		isCommitting = true;
+		const commit = commitBatch(run, batch).finally(() => (isCommitting = false));
+		[, batch] = await waitForAll([commit, downloadBatch()]);
+	}
+	await commitBatch(run, batch);
 }
 
 /**

@@ -19,6 +19,21 @@ describe('pullChanges', () => {
 		expect(await device.listRecords()).toHaveLength(5);
 	});
 
+	it('commits pages that arrived during a commit together, keeping the latest version', async () => {
+		const { device, syncApi } = await createSyncFixture();
+		const [firstSign, sign] = createSignRecords(2);
+		const editedSign = { ...sign, updatedAt: '2026-06-16T12:00:00.000Z', note: 'Edited' };
+		for (const [index, record] of [firstSign, sign, editedSign].entries()) {
+			const page = { records: [record], cursor: `${index}`, hasMore: record !== editedSign };
+			syncApi.pullRecords.mockResolvedValueOnce(page);
+		}
+		const listener = jest.fn();
+		device.trackingStore.subscribe(listener);
+		await device.sync();
+		expect(listener).toHaveBeenCalledTimes(2);
+		expect(await device.listRecords()).toEqual(expect.arrayContaining([firstSign, editedSign]));
+	});
+
 	it('resumes an interrupted first pull from its last committed page', async () => {
 		const { serverApi, syncApi } = await createSyncFixture({ limits: { pageSize: 2 } });
 		await serverApi.pushRecords(createSignRecords(4));
