@@ -1,5 +1,6 @@
 import { createApiClient } from '@/api/client';
 import { fetchProfile } from '@/api/profile';
+import { waitForAll } from '@/lib/waitForAll';
 import { deleteAccountDatabase } from './accountDatabase';
 import { deleteEndedSession, listEndedSessions } from './sessionRepository';
 
@@ -22,18 +23,16 @@ export async function eraseEndedSession({ secureStorage, sqlite }, userId) {
  * @param {object} services
  * @returns {Promise<{ hasRetainedData: boolean }>} Whether a database awaits its member's sign-in.
  */
-export async function cleanUpEndedSessions({ files, secureStorage, sqlite }) {
+export async function cleanUpEndedSessions({ files, notifications, secureStorage, sqlite }) {
 	const sessions = await listEndedSessions(secureStorage);
 	if (sessions.length === 0) return { hasRetainedData: false };
 
 	const markedSessions = sessions.filter((session) => session.shouldErase);
-	const outcomes = await Promise.allSettled([
+	await waitForAll([
 		files.deleteTemporaryFiles(),
+		notifications.cancelAll(),
 		...markedSessions.map(({ userId }) => deleteAccountDatabase(sqlite, userId)),
 	]);
-	const failure = outcomes.find(({ status }) => status === 'rejected');
-	if (failure) throw failure.reason;
-
 	for (const { userId } of markedSessions) await deleteEndedSession(secureStorage, userId);
 	return { hasRetainedData: sessions.length > markedSessions.length };
 }

@@ -1,5 +1,6 @@
 import { io } from 'socket.io-client';
 import { createSessionFixture } from '@/testing/createSessionFixture';
+import { notificationCenter } from '@/testing/fakeNotifeeModule';
 
 const EMAIL = 'member@fernshade.test';
 const OTHER_EMAIL = 'other@fernshade.test';
@@ -8,6 +9,11 @@ let app;
 let server;
 let sign;
 
+function addDeviceArtifacts() {
+	notificationCenter.triggers.set('reminder', {});
+	app.services.files.deleteTemporaryFiles.mockClear();
+}
+
 // Each test starts signed in, with one unsynced record.
 beforeEach(async () => {
 	jest.useFakeTimers();
@@ -15,7 +21,7 @@ beforeEach(async () => {
 	server = app.server;
 	await app.signIn(EMAIL);
 	sign = await app.writeSign();
-	app.services.files.deleteTemporaryFiles.mockClear();
+	addDeviceArtifacts();
 });
 afterEach(async () => {
 	await app.getState().account?.close();
@@ -28,6 +34,7 @@ async function expectErasedDevice() {
 	const { files, secureStorage } = app.services;
 	expect(app.getState().account).toBeNull();
 	expect(app.countDatabases()).toBe(0);
+	expect(notificationCenter.triggers.size).toBe(0);
 	expect(files.deleteTemporaryFiles).toHaveBeenCalled();
 	expect(await secureStorage.getItem('session')).toBeNull();
 	expect(await secureStorage.getItem('endedSessions')).toBeNull();
@@ -143,7 +150,7 @@ describe('signOut', () => {
 		expect(app.getState().endReason).toBe('cleanupFailed');
 
 		server.isReachable = false;
-		app.services.files.deleteTemporaryFiles.mockClear();
+		addDeviceArtifacts();
 		await app.restart();
 		await expectErasedDevice();
 	});
