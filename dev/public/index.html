@@ -27,6 +27,12 @@
 			#root * {
 				scrollbar-width: none;
 			}
+			/* A covered screen keeps its layout, as on a phone, so its list keeps the scroll position. */
+			#root [aria-hidden='true'][style*='display: none'] {
+				display: flex !important;
+				visibility: hidden;
+				content-visibility: hidden;
+			}
 			@media (min-width: 760px) {
 				#root {
 					box-sizing: content-box;
