@@ -13,7 +13,7 @@ function logFailure(error) {
 
 /**
  * Starts keeping the device's notifications and the Inbox up to date for one account. No returned
- * function rejects. `stop` also removes the account's notifications.
+ * function rejects. Once `stop` resolves, no further notification is shown or scheduled.
  *
  * @param {object} services
  * @param {{ apiClient: object, database: object, profileStore: object, queryClient: object,
@@ -87,9 +87,7 @@ export function startNotifier(services, account) {
 	async function stop() {
 		isStopped = true;
 		for (const unsubscribe of unsubscribers) unsubscribe();
-		await enqueue(() =>
-			Promise.all([notifications.cancelAll(), backgroundTask.setEnabled(false)]),
-		).catch(logFailure);
+		await enqueue(() => backgroundTask.setEnabled(false)).catch(logFailure);
 	}
 
 	return {
