@@ -1,5 +1,5 @@
 import { buildAttack } from '../core/testing/recordBuilders.js';
-import { buildRecord, createMember } from './support/api.js';
+import { buildRecord, callApi, createMember } from './support/api.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getText, openTab } from './support/locators.js';
 import { downloadExport } from './support/transfer.js';
@@ -102,6 +102,7 @@ test('turning tracking off hides the cycle, and keeps it unless the member delet
 	}
 
 	await turnOff('keep');
+	await expect.poll(() => callApi(member, 'GET', '/me')).toMatchObject({ cycleTracking: false });
 	await page.goto('/cycle');
 	await openTab(page, 'More');
 	await expect(getButton(page, 'Settings')).toBeVisible();

@@ -12,6 +12,7 @@ import Icon from '@/components/ui/Icon';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import { useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 
 const MIN_TREND_SPAN_PASCALS = 600;
@@ -60,6 +61,7 @@ export default function PressureReading({
 }) {
 	const { t } = useTranslation('pressure');
 	const { clock } = useServices();
+	const { isStacked } = useTheme();
 	const { formatTime } = useFormatters();
 	const observedMs = toEpochMs(observedAt);
 	const hasDrop = dropPascals !== null;
@@ -68,21 +70,21 @@ export default function PressureReading({
 	return (
 		<Card accessible role="group" contentClassName="gap-0">
 			<Row>
-				<View className="max-w-full">
+				<View className={isStacked ? 'w-full' : 'flex-1'}>
 					<Text variant="secondary" tone="muted">
-						{clock.now() - observedMs < TIME_LABEL_AGE_MS
-							? t('title')
-							: t('titleAt', { time: formatTime(toEventTime(observedMs)) })}
+						{t('title')}
 						{hasDrop && (
 							<Text variant="secondary" tone="pain">
 								{` · ${t('drop.label')}`}
 							</Text>
 						)}
 					</Text>
-					<View className="flex-row items-baseline gap-1">
+					<View className="flex-row flex-wrap items-baseline gap-x-1">
 						<Text variant="figure">{Math.round(pascals / 100)}</Text>
 						<Text variant="secondary" tone="muted">
-							{t('unit')}
+							{clock.now() - observedMs < TIME_LABEL_AGE_MS
+								? t('unit')
+								: t('unitAt', { time: formatTime(toEventTime(observedMs)) })}
 						</Text>
 					</View>
 				</View>
