@@ -3,11 +3,12 @@ import { compareEventTimes, getLocalDate, toEpochMs } from '@fernshade/core/time
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 import Icon from '@/components/ui/Icon';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import ChartFrame from './ChartFrame';
+import ChartGrid from './ChartGrid';
 import ChartText, { useChartFontSize } from './ChartText';
 import { createScale, selectLabelledPoints, toPathData } from './geometry';
 
@@ -55,20 +56,7 @@ export default function PainTimelineChart({ startAt, endAt, painPoints, doses })
 		return (
 			<>
 				<Svg width={width} height={HEIGHT}>
-					{GRID_LEVELS.map((level) => (
-						<G key={level}>
-							<Line
-								x1={left}
-								x2={width}
-								y1={scaleY(level)}
-								y2={scaleY(level)}
-								stroke={colors.border}
-							/>
-							<ChartText x={left - 7} y={scaleY(level) + fontSize / 3} textAnchor="end">
-								{level}
-							</ChartText>
-						</G>
-					))}
+					<ChartGrid ticks={GRID_LEVELS} scaleY={scaleY} left={left} right={width} />
 					<Path
 						d={toPathData([
 							{ ...points[0], y: bottom },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import Svg, { G, Line } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 import ChartFrame from '@/components/charts/ChartFrame';
+import ChartGrid from '@/components/charts/ChartGrid';
 import ChartText, { useChartFontSize } from '@/components/charts/ChartText';
 import { createScale, getExtent } from '@/components/charts/geometry';
 import { useTheme } from '@/context/ThemeContext';
@@ -35,7 +36,7 @@ export default function PressureOverlayChart({ days, dateRange }) {
 	});
 
 	function renderChart(width) {
-		const left = fontSize * 3.1;
+		const left = fontSize * 3.2;
 		const markRowY = HEIGHT - fontSize - 14;
 		const scaleX = createScale([0, days.length - 1], [left + 6, width - 6]);
 		const scaleY = createScale([ticks[0], ticks.at(-1)], [markRowY - 14, fontSize / 2 + 2]);
@@ -51,14 +52,7 @@ export default function PressureOverlayChart({ days, dateRange }) {
 
 		return (
 			<Svg width={width} height={HEIGHT}>
-				{ticks.map((tick) => (
-					<G key={tick}>
-						<Line x1={left} x2={width} y1={scaleY(tick)} y2={scaleY(tick)} stroke={colors.border} />
-						<ChartText x={0} y={scaleY(tick) + fontSize / 3} textAnchor="start">
-							{tick}
-						</ChartText>
-					</G>
-				))}
+				<ChartGrid ticks={ticks} scaleY={scaleY} left={left} right={width} />
 				{attackPoints.map(({ date, x, y }) => (
 					<Line
 						key={date}
