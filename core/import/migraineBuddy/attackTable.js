@@ -29,18 +29,19 @@ export function getColumnKey(header) {
 		.replace(/min(?:ute)?s?$/, '');
 }
 
-function parseRows(text, delimiter, precedingRowCount = 0) {
+function parseRows(text, delimiter, { precedingRowCount = 0, isLastRow }) {
 	const rows = [];
 	let rowNumber = precedingRowCount;
 	Papa.parse(text, {
 		delimiter,
 		newline: '\n',
-		step({ data, errors, meta }) {
+		step({ data, errors, meta }, parser) {
 			rowNumber += 1;
 			const cells = data.map((cell) => cell.trim());
 			while (cells.at(-1) === '') cells.pop();
 			if (cells.length === 0) return;
 			rows.push({ rowNumber, cells, hasQuoteError: errors.length > 0, endIndex: meta.cursor });
+			if (isLastRow?.(rows.at(-1))) parser.abort();
 		},
 	});
 	return rows;
@@ -55,12 +56,15 @@ function listCandidateDelimiters(text) {
 
 const hasHeader = ({ cells }, header) => cells.map(getColumnKey).includes(getColumnKey(header));
 
+const isHeaderRow = (row) => REQUIRED_HEADERS.every((header) => hasHeader(row, header));
 const hasStartTime = (row) => row?.cells.some(isStartTime);
 
 // Rows that were pasted from a spreadsheet under the original header have their own delimiter.
 function parseBody(text, headerRow, headerDelimiter) {
 	const parseWith = (delimiter) =>
-		parseRows(text.slice(headerRow.endIndex), delimiter, headerRow.rowNumber);
+		parseRows(text.slice(headerRow.endIndex), delimiter, {
+			precedingRowCount: headerRow.rowNumber,
+		});
 	for (const delimiter of new Set([headerDelimiter, ...DELIMITERS])) {
 		const rows = parseWith(delimiter);
 		if (rows.some(hasStartTime)) return rows;
@@ -94,10 +98,8 @@ export function findAttackTable(fileText) {
 	const text = fileText.replace(/^\uFEFF+/, '').replace(/\r{1,2}\n|\r/g, '\n');
 	let headerError = null;
 	for (const delimiter of listCandidateDelimiters(text)) {
-		const rows = parseRows(text, delimiter);
-		const headerRow = rows.find((row) =>
-			REQUIRED_HEADERS.every((header) => hasHeader(row, header)),
-		);
+		const rows = parseRows(text, delimiter, { isLastRow: isHeaderRow });
+		const headerRow = rows.find(isHeaderRow);
 		if (headerRow) return { headers: headerRow.cells, rows: parseBody(text, headerRow, delimiter) };
 
 		const markerIndex = rows.findIndex(({ cells }) => cells[0] === '#');
