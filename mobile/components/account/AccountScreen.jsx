@@ -9,7 +9,7 @@ import ListGroup from '@/components/ui/ListGroup';
 import ListRow from '@/components/ui/ListRow';
 import Screen from '@/components/ui/Screen';
 import { useAccount, useSession } from '@/context/SessionContext';
-import { describeError } from '@/lib/describeError';
+import { showErrorToast } from '@/lib/showErrorToast';
 import { showToast } from '@/stores/toastStore';
 import RejectedRecordList from './RejectedRecordList';
 import SignOutOthersRow from './SignOutOthersRow';
@@ -24,7 +24,7 @@ function SyncNowButton() {
 
 	function showOutcome() {
 		const { lastError } = syncEngine.statusStore.getState();
-		if (lastError) showToast({ message: describeError(lastError), isError: true });
+		if (lastError) showErrorToast(lastError);
 		else showToast({ message: t('sync.finished') });
 	}
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { revokeOtherSessions } from '@/api/auth';
 import ListRow from '@/components/ui/ListRow';
 import { useAccount } from '@/context/SessionContext';
-import { describeError } from '@/lib/describeError';
+import { showErrorToast } from '@/lib/showErrorToast';
 import { showDialog } from '@/stores/overlayStore';
 import { showToast } from '@/stores/toastStore';
 
@@ -22,7 +22,7 @@ export default function SignOutOthersRow() {
 		if (!isConfirmed) return;
 		revocation.mutate(apiClient, {
 			onSuccess: () => showToast({ message: t('signOutOthers.done') }),
-			onError: (error) => showToast({ message: describeError(error), isError: true }),
+			onError: showErrorToast,
 		});
 	}
 

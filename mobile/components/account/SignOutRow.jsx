@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import ListRow from '@/components/ui/ListRow';
 import { useAccount, useSession } from '@/context/SessionContext';
 import { countQueueEntries } from '@/database/syncRepository';
-import { describeError } from '@/lib/describeError';
+import { showErrorToast } from '@/lib/showErrorToast';
 import { showDialog } from '@/stores/overlayStore';
-import { showToast } from '@/stores/toastStore';
 
 function buildDialog(t, unsyncedCount) {
 	if (unsyncedCount === 0) {
@@ -53,7 +52,7 @@ export default function SignOutRow() {
 	const startSignOut = () =>
 		finalSync.mutate(undefined, {
 			onSuccess: confirmSignOut,
-			onError: (error) => showToast({ message: describeError(error), isError: true }),
+			onError: showErrorToast,
 		});
 
 	return (
