@@ -2,8 +2,11 @@ const path = require('node:path');
 const { pathToFileURL } = require('node:url');
 const { migraine } = require('./constants/colors.json');
 const { version } = require('./package.json');
+const privacyManifests = require('./privacyManifest.config');
 
 const APPLICATION_ID = 'app.fernshade';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
 
 // Absolute, because the dev project reuses this configuration from its own directory.
 const resolveAsset = (fileName) => path.join(__dirname, 'assets', fileName);
@@ -25,13 +28,27 @@ module.exports = {
 	// The darkest palette, so that no frame before the first render is brighter than the app.
 	backgroundColor: migraine.background,
 	icon: resolveAsset('icon.png'),
-	ios: { bundleIdentifier: APPLICATION_ID, infoPlist: { NSLocationDefaultAccuracyReduced: true } },
+	ios: {
+		bundleIdentifier: APPLICATION_ID,
+		buildNumber: String(BUILD_NUMBER),
+		// The app encrypts only through the system's HTTPS and keychain.
+		config: { usesNonExemptEncryption: false },
+		infoPlist: { NSLocationDefaultAccuracyReduced: true },
+		privacyManifests,
+	},
 	android: {
 		package: APPLICATION_ID,
+		versionCode: BUILD_NUMBER,
 		allowBackup: false,
+		permissions: ['android.permission.POST_NOTIFICATIONS'],
 		blockedPermissions: [
+			// Declared by Expo's template and modules for features that the app does not use.
 			'android.permission.ACCESS_FINE_LOCATION',
-			// Declared by Notifee for features that the app does not use.
+			'android.permission.ACCESS_WIFI_STATE',
+			'android.permission.READ_EXTERNAL_STORAGE',
+			'android.permission.SYSTEM_ALERT_WINDOW',
+			'android.permission.WRITE_EXTERNAL_STORAGE',
+			// Declared likewise by Notifee.
 			'android.permission.ACCESS_NOTIFICATION_POLICY',
 			'android.permission.FOREGROUND_SERVICE',
 			'android.permission.SCHEDULE_EXACT_ALARM',
@@ -43,12 +60,22 @@ module.exports = {
 		},
 	},
 	plugins: [
+		require.resolve('./plugins/withBackupExclusion'),
 		[
 			require.resolve('./plugins/withNotificationIcon'),
 			{ icon: resolveAsset('notification-icon.png') },
 		],
 		'expo-background-task',
-		['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_URL] } }],
+		[
+			'expo-build-properties',
+			{
+				android: { extraMavenRepos: [NOTIFEE_MAVEN_URL] },
+				// An app built with the iOS 27 SDK does not launch without the scene life cycle.
+				ios: { enableSceneSupport: true },
+			},
+		],
+		// The texts are English, and a mirrored slider would report the opposite of its labels.
+		['expo-localization', { supportsRTL: false }],
 		[
 			'expo-location',
 			{
@@ -56,13 +83,14 @@ module.exports = {
 					'Fernshade uses your rough area only to show the local air pressure.',
 				locationAlwaysAndWhenInUsePermission: false,
 				locationAlwaysPermission: false,
-				motionUsagePermission: false,
+				// Never shown. App Store Connect rejects a binary that links Core Motion without it.
+				motionUsagePermission: 'Fernshade does not read your motion or fitness activity.',
 			},
 		],
 		// Android's contrast scrim is white on a phone with a light system theme, whatever the palette.
 		['expo-navigation-bar', { enforceContrast: false, style: 'light' }],
 		['expo-router', { sitemap: false }],
-		['expo-secure-store', { faceIDPermission: false }],
+		['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
 		[
 			'expo-splash-screen',
 			{
@@ -71,5 +99,6 @@ module.exports = {
 				backgroundColor: migraine.background,
 			},
 		],
+		['expo-status-bar', { style: 'light' }],
 	],
 };
