@@ -1,4 +1,4 @@
-import { getLocalTime, toEventTime } from '@fernshade/core/time';
+import { getLocalTime } from '@fernshade/core/time';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
@@ -11,13 +11,12 @@ export default function TimePicker({
 	uses24HourClock,
 	renderButton,
 }) {
-	// No zone changed its offset on this day, so every wall-clock time exists exactly once.
-	const date = new Date(2021, 0, 15, ...value.split(':').map(Number));
 	const pickerProps = {
 		mode: 'time',
-		value: date,
-		onValueChange: (_event, pickedDate) =>
-			onChange(getLocalTime(toEventTime(pickedDate.getTime()))),
+		// In UTC every wall-clock time exists once, and Hermes and the picker agree on its offset.
+		timeZoneName: 'UTC',
+		value: new Date(`2000-01-01T${value}:00Z`),
+		onValueChange: (_event, pickedDate) => onChange(getLocalTime(pickedDate.toISOString())),
 	};
 
 	if (Platform.OS === 'android') {

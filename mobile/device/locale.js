@@ -1,5 +1,8 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
+/** Xiaomi phones report a vendor property as the region, and `Intl` throws on a malformed one. */
+const REGION_CODE_PATTERN = /^([A-Z]{2}|\d{3})$/;
+
 /**
  * Reads the device's regional conventions.
  *
@@ -9,5 +12,9 @@ import { getCalendars, getLocales } from 'expo-localization';
 export function getLocale() {
 	const [{ regionCode }] = getLocales();
 	const [{ uses24hourClock, firstWeekday }] = getCalendars();
-	return { regionCode, uses24HourClock: uses24hourClock, firstWeekday: firstWeekday - 1 };
+	return {
+		regionCode: REGION_CODE_PATTERN.test(regionCode) ? regionCode : null,
+		uses24HourClock: uses24hourClock,
+		firstWeekday: firstWeekday - 1,
+	};
 }

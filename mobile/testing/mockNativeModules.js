@@ -35,11 +35,12 @@ jest.mock('expo-background-task', () => ({
 	unregisterTaskAsync: jest.fn(async () => {}),
 }));
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-	__esModule: true,
-	default: 'DateTimePicker',
-	DateTimePickerAndroid: { open: jest.fn() },
-}));
+jest.mock('@react-native-community/datetimepicker', () => {
+	const { NativeModules } = jest.requireActual('react-native');
+	for (const pickerName of ['Date', 'Time', 'MaterialDate', 'MaterialTime'])
+		NativeModules[`RNC${pickerName}Picker`] = { open: jest.fn() };
+	return jest.requireActual('@react-native-community/datetimepicker');
+});
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 	const createMeasurer = (height) => () => ({ x: 0, y: 0, width: 390, height });
