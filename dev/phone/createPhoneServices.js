@@ -1,5 +1,4 @@
 import { isRunningInExpoGo } from 'expo';
-import Constants from 'expo-constants';
 import { createDeviceServices } from '@/device/createDeviceServices';
 import { API_PORT } from '../ports';
 import { DEV_POSITION } from '../position';
@@ -11,9 +10,9 @@ import { notificationServices } from './notificationServices';
  * @returns {object}
  */
 export function createPhoneServices() {
-	const [hostname] = Constants.expoConfig.hostUri.split(':');
 	const services = createDeviceServices({
-		apiUrl: `http://${hostname}:${API_PORT}`,
+		// @expo/metro-runtime sets `location` to Metro's address, in Expo Go and in a debug build.
+		apiUrl: `http://${window.location.hostname}:${API_PORT}`,
 		...(isRunningInExpoGo() && { notificationServices }),
 	});
 	return {
