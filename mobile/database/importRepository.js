@@ -6,6 +6,7 @@ import { splitIntoBatches } from '@/lib/collections';
 import { listUnendedAttacks } from './attackRepository';
 import { getStoredRecords, selectRecords } from './recordRepository';
 import { enqueueRecords, SQL_BATCH_SIZE, upsertRecords } from './recordRows';
+import { createNewVersion } from './recordWriter';
 import { records } from './tables';
 
 /** @typedef {ReturnType<typeof summarizeImport> & { skippedRows: object[] }} ImportReport */
@@ -33,16 +34,11 @@ async function saveRecords(transaction, recordList) {
 	await enqueueRecords(transaction, recordList);
 }
 
-function createNewVersion(record, previous, now) {
-	const updatedMs = Math.max(toEpochMs(now), toEpochMs(previous.updatedAt) + 1);
-	return { ...record, updatedAt: new Date(updatedMs).toISOString() };
-}
-
 // A record keeps the file's `updatedAt`, so it loses to a later edit that has not synced yet. Only
 // a record that must supersede a tombstone or an equal version becomes a new write.
 function getImportedVersion({ record, storedRecord }, now) {
 	const isNewWrite = storedRecord?.deleted || storedRecord?.updatedAt === record.updatedAt;
-	return isNewWrite ? createNewVersion(record, storedRecord, now) : record;
+	return isNewWrite ? createNewVersion(record, storedRecord, toEpochMs(now)) : record;
 }
 
 async function revertChanges({ transaction, now }, changes) {
@@ -51,7 +47,11 @@ async function revertChanges({ transaction, now }, changes) {
 		changes.map(({ record }) => record.id),
 	);
 	const revertedRecords = changes.map(({ record: { type, id }, storedRecord }) =>
-		createNewVersion(storedRecord ?? { type, id, deleted: true }, currentRecords.get(id), now),
+		createNewVersion(
+			storedRecord ?? { type, id, deleted: true },
+			currentRecords.get(id),
+			toEpochMs(now),
+		),
 	);
 	await saveRecords(transaction, revertedRecords);
 }

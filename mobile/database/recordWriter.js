@@ -15,6 +15,19 @@ import { enqueueRecords, upsertRecords } from './recordRows';
  */
 
 /**
+ * Stamps a record as a new version, which supersedes `previous` whatever the device clock says.
+ *
+ * @param {object} record
+ * @param {{ updatedAt: string } | undefined} previous
+ * @param {number} nowMs
+ * @returns {object} `record` with its new `updatedAt`.
+ */
+export function createNewVersion(record, previous, nowMs) {
+	const updatedMs = previous ? Math.max(nowMs, toEpochMs(previous.updatedAt) + 1) : nowMs;
+	return { ...record, updatedAt: new Date(updatedMs).toISOString() };
+}
+
+/**
  * Creates the writer of one transaction. Each change is validated, versioned and queued for sync.
  *
  * @param {object} transaction - A Drizzle transaction.
@@ -25,9 +38,7 @@ export function createRecordWriter(transaction, { nowMs, generateUuid }) {
 	const undoSteps = [];
 
 	async function saveVersion(fields, previous) {
-		// A new version supersedes the one it was made from, whatever the device clock says.
-		const updatedMs = previous ? Math.max(nowMs, toEpochMs(previous.updatedAt) + 1) : nowMs;
-		const parsed = parseRecord({ ...fields, updatedAt: new Date(updatedMs).toISOString() });
+		const parsed = parseRecord(createNewVersion(fields, previous, nowMs));
 		if (!parsed.success) {
 			throw new Error(`Invalid ${fields.type} record: ${formatIssues(parsed.error.issues)}`);
 		}
