@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BoundField from '@/components/ui/BoundField';
 import Button from '@/components/ui/Button';
@@ -19,6 +20,7 @@ import { useDoseCorrection } from './useDoseCorrection';
 /** Edits a list entry, or adds one when `medication` is null. */
 export default function MedicationEditorScreen({ medication, otherEntries, unlistedMedications }) {
 	const { t } = useTranslation('medications');
+	const [isSaving, setIsSaving] = useState(false);
 	const confirmAndRemove = useRemoveRecord();
 	const { form, values, setValues, submit, close } = useRecordForm({
 		schema: medicationFormSchema,
@@ -28,6 +30,12 @@ export default function MedicationEditorScreen({ medication, otherEntries, unlis
 	});
 	const { control } = form;
 	const { setName, selectMedication, overridePreset } = useCatalogPresets(setValues, medication);
+
+	async function handleSave() {
+		setIsSaving(true);
+		await submit();
+		setIsSaving(false);
+	}
 
 	async function handleRemove() {
 		const { id, name } = medication;
@@ -59,7 +67,7 @@ export default function MedicationEditorScreen({ medication, otherEntries, unlis
 			headerAccessory={
 				medication && <IconButton icon={Trash} label={t('editor.remove')} onPress={handleRemove} />
 			}
-			footer={<Button label={t('save')} onPress={submit} />}
+			footer={<Button label={t('save')} isBusy={isSaving} onPress={handleSave} />}
 		>
 			<BoundField
 				as={MedicationNameField}
