@@ -1,4 +1,4 @@
 export { ImportError } from './ImportError.js';
 export { createImportTask, MAX_IMPORT_BYTES, parseImportText } from './parseImportText.js';
-export { planImport, SETTING_TYPES } from './planImport.js';
+export { listFileRecords, planImport, SETTING_TYPES } from './planImport.js';
 export { summarizeImport } from './summarizeImport.js';

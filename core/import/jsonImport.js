@@ -1,7 +1,7 @@
 import { LOG_FORMAT, LOG_VERSION } from '../export/jsonExport.js';
-import { LOG_KEYS } from '../schemas/index.js';
-import { collectRecords } from './collectRecords.js';
+import { createTrackingLog, LOG_KEYS } from '../schemas/index.js';
 import { ImportError } from './ImportError.js';
+import { parseUniqueRows } from './parseUniqueRows.js';
 import { validateRecord } from './validateRecord.js';
 
 function parseDocument(text) {
@@ -47,14 +47,15 @@ function parseRow(value) {
  * ignored, and a deleted record is skipped, so an import never deletes.
  *
  * @param {string} text - Starts with `{`.
- * @param {{ now: string }} options
  * @returns {import('../progress/index.js').IncrementalTask<object>} Returns a `ParsedImport`.
  */
-export function parseJsonExport(text, { now }) {
+export function* parseJsonExport(text) {
 	const document = parseDocument(text);
 	checkHeader(document);
 	if (text.includes('\uFFFD')) {
 		throw new ImportError('unsupported_encoding', 'text contains U+FFFD; expected UTF-8');
 	}
-	return collectRecords(listRows(document), parseRow, { source: 'fernshade', now });
+	const { validRows, skippedRows } = yield* parseUniqueRows(listRows(document), parseRow);
+	const trackingLog = createTrackingLog(validRows.flatMap(({ records }) => records));
+	return { source: 'fernshade', trackingLog, skippedRows };
 }

@@ -23,6 +23,7 @@ const CSV_EXPORT_PATTERN = new RegExp(
  * @property {string} reason - A code; further keys hold the values that its message names.
  * @property {number} [rowNumber] - From 1: the spreadsheet row, or the position in a JSON array.
  * @property {string} [recordType] - Absent for a CSV row.
+ * @property {object[]} [records] - With `unended_attack`: the row's records, for `planImport`.
  *
  * @typedef {object} ParsedImport
  * @property {'fernshade' | 'migraine_buddy'} source
@@ -49,7 +50,7 @@ export function* createImportTask(text, options) {
 		throw new ImportError('csv_export', 'text is a Fernshade CSV export; use the JSON export');
 	}
 	return yield* content.startsWith('{')
-		? parseJsonExport(content, options)
+		? parseJsonExport(content)
 		: parseMigraineBuddyCsv(text, options);
 }
 

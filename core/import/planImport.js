@@ -1,10 +1,11 @@
-import { getNameKey } from '../catalogs/index.js';
-import { omitAttacks } from './unendedAttacks.js';
+import { getMedicationKey } from '../catalogs/index.js';
+import { flattenTrackingLog } from '../schemas/index.js';
+import { applyEndAnswers, listEndPrompts } from './unendedAttacks.js';
 
 /** A member who starts a new account enters these again, under new ids, before importing. */
 const CONTENT_KEY_GETTERS = {
-	medication: ({ name, strength, isAcute, startDate, endDate }) =>
-		JSON.stringify([getNameKey(name), getNameKey(strength ?? ''), isAcute, startDate, endDate]),
+	medication: (medication) =>
+		JSON.stringify([getMedicationKey(medication), medication.startDate, medication.endDate]),
 	checkInSchedule: ({ timeLocal, days }) => JSON.stringify([timeLocal, [...days].sort()]),
 };
 
@@ -20,6 +21,11 @@ const getContentKey = (record) => CONTENT_KEY_GETTERS[record.type]?.(record);
  * @property {'added' | 'restored' | 'updated' | 'unchanged'} effect
  */
 
+/** An attack that has ended since an earlier import, or a dose whose attack that import skipped. */
+const isMoreComplete = (record, storedRecord) =>
+	(storedRecord.status === 'in_progress' && record.status === 'ended') ||
+	(storedRecord.attackId === null && record.attackId !== null);
+
 function getEffect(record, storedRecord, contentKeys) {
 	if (storedRecord && storedRecord.type !== record.type) return 'unchanged';
 	if (!storedRecord || storedRecord.deleted) {
@@ -27,26 +33,40 @@ function getEffect(record, storedRecord, contentKeys) {
 		return storedRecord ? 'restored' : 'added';
 	}
 	if (record.updatedAt === storedRecord.updatedAt) {
-		// A CSV row that was imported while ongoing has the same `updatedAt` once it has ended.
-		const isEnding = storedRecord.status === 'in_progress' && record.status === 'ended';
-		return isEnding ? 'updated' : 'unchanged';
+		return isMoreComplete(record, storedRecord) ? 'updated' : 'unchanged';
 	}
 	return record.updatedAt > storedRecord.updatedAt ? 'updated' : 'unchanged';
 }
 
 /**
- * Decides what importing each record does: a missing record is added, a deleted one is restored,
- * and a live one is replaced only by a newer version. An unended attack is skipped while another
- * stays in progress.
+ * Lists every valid record of a file, including those of the rows that lack only an end.
  *
- * @param {object[]} records - The records of the file, with their `type`.
+ * @param {import('./parseImportText.js').ParsedImport} parsedImport
+ * @returns {object[]} Records with their `type`.
+ */
+export function listFileRecords({ trackingLog, skippedRows }) {
+	return [...flattenTrackingLog(trackingLog), ...skippedRows.flatMap((row) => row.records ?? [])];
+}
+
+/**
+ * Decides what importing each record does: a missing record is added, a deleted one is restored,
+ * and a live one is replaced only by a newer version. `endPrompts` does not depend on `endAnswers`.
+ *
+ * @param {import('./parseImportText.js').ParsedImport} parsedImport
  * @param {object} stored
  * @param {Map<string, object>} stored.recordsById - The stored versions, tombstones included.
  * @param {object[]} stored.settingRecords - The live records of `SETTING_TYPES`.
  * @param {string[]} stored.ongoingAttackIds
- * @returns {{ entries: ImportEntry[], skippedRows: object[] }}
+ * @param {{ now: string, endAnswers?: Record<string, object> }} options - See `applyEndAnswers`.
+ * @returns {{ entries: ImportEntry[], skippedRows: object[],
+ *   endPrompts: import('./unendedAttacks.js').EndPrompt[] }}
  */
-export function planImport(records, { recordsById, settingRecords, ongoingAttackIds }) {
+export function planImport(
+	parsedImport,
+	{ recordsById, settingRecords, ongoingAttackIds },
+	{ now, endAnswers = {} },
+) {
+	const records = listFileRecords(parsedImport);
 	const contentKeys = new Set(settingRecords.map(getContentKey));
 
 	function createEntry(record) {
@@ -60,15 +80,14 @@ export function planImport(records, { recordsById, settingRecords, ongoingAttack
 	const keepsOngoingAttack = ongoingAttackIds.some(
 		(ongoingId) => !changedAttacks.some(({ id }) => id === ongoingId),
 	);
-	const conflictingAttacks = changedAttacks.filter(
-		({ status }) => keepsOngoingAttack && status === 'in_progress',
-	);
+	const endPrompts = listEndPrompts(changedAttacks, { records, keepsOngoingAttack, now });
+	const answeredImport = applyEndAnswers(records, endPrompts, endAnswers);
 	return {
-		entries: omitAttacks(records, conflictingAttacks).map(createEntry),
-		skippedRows: conflictingAttacks.map(({ startAt }) => ({
-			recordType: 'attack',
-			reason: 'second_ongoing_attack',
-			startAt,
-		})),
+		entries: answeredImport.records.map(createEntry),
+		skippedRows: [
+			...answeredImport.skippedRows,
+			...parsedImport.skippedRows.filter((row) => !row.records),
+		],
+		endPrompts,
 	};
 }

@@ -8,7 +8,7 @@ const DIARY_FILE = createMigraineBuddyCsv([
 	{ 'Pain Level': '6', 'Helpful Medication': '1x Sumatriptan 50mg Oral' },
 	{ Started: '11/16/23 13:12', 'Pain Level': '4' },
 	{ Started: '2/30/24 8:00' },
-	{ Started: '5/2/24 8:00', Lasted: 'Ongoing' },
+	{ Started: '5/2/24 8:00', Lasted: 'all day' },
 ]);
 
 function createImportEntry(name, mainButtonName, { content, buttonName, expectedText }) {
@@ -42,6 +42,10 @@ export default [
 	createImportEntry('transfer-date-order', /Month before day/, {
 		content: createMigraineBuddyCsv([{ Started: '4/05/22 6:55' }]),
 		expectedText: /^Which date is/,
+	}),
+	createImportEntry('transfer-attack-end', 'It ended then', {
+		content: createMigraineBuddyCsv([{ Lasted: 'Ongoing' }]),
+		expectedText: 'When did this attack end?',
 	}),
 	createImportEntry('transfer-preview', 'Import 5 entries', {
 		content: DIARY_FILE,

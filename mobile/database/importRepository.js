@@ -1,32 +1,38 @@
-import { planImport, SETTING_TYPES, summarizeImport } from '@fernshade/core/import';
-import { flattenTrackingLog } from '@fernshade/core/schemas';
+import {
+	listFileRecords,
+	planImport,
+	SETTING_TYPES,
+	summarizeImport,
+} from '@fernshade/core/import';
 import { toEpochMs } from '@fernshade/core/time';
 import { and, inArray, isNotNull } from 'drizzle-orm';
 import { splitIntoBatches } from '@/lib/collections';
 import { listUnendedAttacks } from './attackRepository';
+import { deferEndPrompt } from './homeRepository';
 import { getStoredRecords, selectRecords } from './recordRepository';
 import { enqueueRecords, SQL_BATCH_SIZE, upsertRecords } from './recordRows';
 import { createNewVersion } from './recordWriter';
 import { records } from './tables';
 
-/** @typedef {ReturnType<typeof summarizeImport> & { skippedRows: object[] }} ImportReport */
+/**
+ * @typedef {ReturnType<typeof summarizeImport> & { skippedRows: object[], endPrompts: object[] }}
+ *   ImportReport
+ */
 
 const listIds = (recordList) => recordList.map(({ id }) => id);
 
-const createReport = ({ entries, skippedRows }) => ({ ...summarizeImport(entries), skippedRows });
+const createReport = ({ entries, ...plan }) => ({ ...summarizeImport(entries), ...plan });
 
-async function loadImportPlan(reader, { trackingLog, skippedRows }) {
-	const importedRecords = flattenTrackingLog(trackingLog);
-	const ongoingAttacks = await listUnendedAttacks(reader);
-	const plan = planImport(importedRecords, {
-		recordsById: await getStoredRecords(reader, listIds(importedRecords)),
+async function loadImportPlan(reader, parsedImport, options) {
+	const stored = {
+		recordsById: await getStoredRecords(reader, listIds(listFileRecords(parsedImport))),
 		settingRecords: await selectRecords(
 			reader,
 			and(inArray(records.type, SETTING_TYPES), isNotNull(records.startMs)),
 		),
-		ongoingAttackIds: listIds(ongoingAttacks),
-	});
-	return { entries: plan.entries, skippedRows: [...plan.skippedRows, ...skippedRows] };
+		ongoingAttackIds: listIds(await listUnendedAttacks(reader)),
+	};
+	return planImport(parsedImport, stored, options);
 }
 
 async function saveRecords(transaction, recordList) {
@@ -61,10 +67,11 @@ async function revertChanges({ transaction, now }, changes) {
  *
  * @param {object} reader
  * @param {{ trackingLog: object, skippedRows: object[] }} parsedImport - From `parseImportText`.
+ * @param {{ now: string, endAnswers?: object }} options - Those of `planImport`.
  * @returns {Promise<ImportReport>}
  */
-export async function previewImport(reader, parsedImport) {
-	return createReport(await loadImportPlan(reader, parsedImport));
+export async function previewImport(reader, parsedImport, options) {
+	return createReport(await loadImportPlan(reader, parsedImport, options));
 }
 
 /**
@@ -74,18 +81,24 @@ export async function previewImport(reader, parsedImport) {
  *
  * @param {import('./recordWriter').RecordWriter} writer
  * @param {{ trackingLog: object, skippedRows: object[] }} parsedImport - From `parseImportText`.
- * @param {{ onProgress?: (progress: number) => void }} [options] - Progress is from 0 to 1.
+ * @param {{ endAnswers?: object, onProgress?: (progress: number) => void }} [options] - Progress
+ *   is from 0 to 1.
  * @returns {Promise<ImportReport>}
  */
-export async function writeImport(writer, parsedImport, { onProgress } = {}) {
-	const plan = await loadImportPlan(writer.transaction, parsedImport);
+export async function writeImport(writer, parsedImport, { endAnswers, onProgress } = {}) {
+	const { transaction, now } = writer;
+	const plan = await loadImportPlan(transaction, parsedImport, { now, endAnswers });
 	const changes = plan.entries.filter(({ effect }) => effect !== 'unchanged');
-	const versions = changes.map((change) => getImportedVersion(change, writer.now));
+	const versions = changes.map((change) => getImportedVersion(change, now));
 	const batches = splitIntoBatches(versions, SQL_BATCH_SIZE);
 	for (const [index, batch] of batches.entries()) {
-		await saveRecords(writer.transaction, batch);
+		await saveRecords(transaction, batch);
 		onProgress?.((index + 1) / batches.length);
 	}
+	const continuedPrompt = plan.endPrompts.find(
+		({ attack }) => endAnswers?.[attack.id]?.action === 'continue',
+	);
+	if (continuedPrompt) await deferEndPrompt(writer, continuedPrompt.attack.id);
 	writer.undoSteps.unshift((undoWriter) => revertChanges(undoWriter, changes));
 	return createReport(plan);
 }

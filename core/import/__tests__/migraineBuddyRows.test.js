@@ -177,17 +177,21 @@ describe('parseImportText with Migraine Buddy rows', () => {
 			assert.equal(result.skippedRows[0].reason, 'unended_attack');
 		});
 
-		it('skips one that is 72 hours old, and keeps its doses outside an attack', () => {
+		it('reports one that is 72 hours old as skipped, with its records', () => {
 			const { trackingLog, skippedRows } = parseRows([
 				{ ...createRow('2026-06-12 12:00'), 'Pain Level': '5', 'Helpful Medication': '1x Maxalt' },
 			]);
+			const [{ records, ...skippedRow }] = skippedRows;
+			assert.deepEqual(flattenTrackingLog(trackingLog), []);
+			assert.deepEqual(skippedRow, {
+				rowNumber: 5,
+				reason: 'unended_attack',
+				startAt: '2026-06-12T12:00:00.000+01:00',
+			});
 			assert.deepEqual(
-				flattenTrackingLog(trackingLog).map(({ type, attackId }) => [type, attackId]),
-				[['medicationDose', null]],
+				records.map(({ type }) => type),
+				['attack', 'painPoint', 'medicationDose'],
 			);
-			assert.deepEqual(skippedRows, [
-				{ rowNumber: 5, reason: 'unended_attack', startAt: '2026-06-12T12:00:00.000+01:00' },
-			]);
 		});
 	});
 

@@ -62,16 +62,6 @@ describe('parseImportText', () => {
 		});
 	}
 
-	it('skips an attack that was in progress in an old JSON export', () => {
-		const text = editExport({ attacks: [{ ...ATTACK, endAt: null, status: 'in_progress' }] });
-		const { trackingLog, skippedRows } = parseText(text);
-		assert.deepEqual([trackingLog.attacks, trackingLog.painPoints], [[], []]);
-		assert.equal(trackingLog.medicationDoses[0].attackId, null);
-		assert.deepEqual(skippedRows, [
-			{ recordType: 'attack', rowNumber: 1, reason: 'unended_attack', startAt: ATTACK.startAt },
-		]);
-	});
-
 	for (const [description, text, code] of [
 		['an empty file', '', 'unknown_format'],
 		['another table', '#,Name,Price\n1,Tea,3', 'unknown_format'],

@@ -32,6 +32,7 @@ const episode = fc.record({
 	symptoms: chips,
 	signs: chips,
 	note: text,
+	isUnended: fc.boolean(),
 });
 
 function createEpisodeRecords(values, episodeIndex) {
@@ -41,9 +42,11 @@ function createEpisodeRecords(values, episodeIndex) {
 	const endAt = toEventTime(startMs + durationMs, offsetMinutes);
 	const getId = (recordIndex) => deriveRecordId('test', episodeIndex, recordIndex);
 	const attackId = getId(0);
+	const endFields =
+		values.isUnended && episodeIndex === 0 ? { status: 'in_progress' } : { status: 'ended', endAt };
 
 	return [
-		{ type: 'attack', startAt: at, endAt, status: 'ended', symptoms, note, helpedNote: note },
+		{ type: 'attack', startAt: at, ...endFields, symptoms, note, helpedNote: note },
 		...levels.map((level) => ({ type: 'painPoint', attackId, at, level })),
 		{ type: 'medicationDose', attackId, ...drug, takenAt: at, helped },
 		{ type: 'medicationDose', ...drug, takenAt: endAt },
@@ -60,7 +63,10 @@ function createEpisodeRecords(values, episodeIndex) {
 	});
 }
 
-/** Generates valid logs with every record type, from the four months before `NOW`. */
+/**
+ * Generates valid logs with every record type, from the four months before `NOW`. The first attack
+ * may have been in progress for 72 hours or more.
+ */
 export const trackingLogArbitrary = fc
 	.array(episode, { maxLength: 12 })
 	.map((episodes) => createTrackingLog(episodes.flatMap(createEpisodeRecords)));

@@ -1,3 +1,4 @@
+import ImportAttackEndStep from './ImportAttackEndStep';
 import ImportDateOrderStep from './ImportDateOrderStep';
 import ImportFailureStep from './ImportFailureStep';
 import ImportPreviewStep from './ImportPreviewStep';
@@ -9,6 +10,7 @@ const STEP_COMPONENTS = {
 	start: ImportStartStep,
 	failure: ImportFailureStep,
 	dateOrder: ImportDateOrderStep,
+	attackEnd: ImportAttackEndStep,
 	preview: ImportPreviewStep,
 	result: ImportResultStep,
 };
@@ -16,5 +18,5 @@ const STEP_COMPONENTS = {
 export default function ImportScreen() {
 	const importState = useImport();
 	const Step = STEP_COMPONENTS[importState.step.name];
-	return <Step {...importState} />;
+	return <Step key={importState.step.promptIndex} {...importState} />;
 }

@@ -11,10 +11,14 @@ import { isLogDownloading } from './isLogDownloading';
 import { runInTimeSlices } from './runInTimeSlices';
 
 /**
+ * @typedef {{ file: object, dateOrder?: string, parsedImport: object, endAnswers: object,
+ *   report: object }} ImportDraft
+ *
  * @typedef {{ name: 'start' }
  *   | { name: 'failure', fileName?: string, error: Error }
  *   | { name: 'dateOrder', file: object, example: object }
- *   | { name: 'preview', file: object, dateOrder?: string, parsedImport: object, report: object }
+ *   | { name: 'attackEnd', promptIndex: number } & ImportDraft
+ *   | { name: 'preview' } & ImportDraft
  *   | { name: 'result', report: object, undo: Function | null }} ImportStep
  */
 
@@ -22,8 +26,9 @@ import { runInTimeSlices } from './runInTimeSlices';
  * Runs an import from picking a file to its result. An action is ignored while another runs.
  *
  * @returns {{ step: ImportStep, progress: { phase: string, fraction: number } | null,
- *   pickFile: Function, setDateOrder: Function, confirmImport: Function, undoImport: Function }}
- *   `setDateOrder()` without an order asks again. `undoImport` resolves to true on success.
+ *   pickFile: Function, setDateOrder: Function, answerEndPrompt: Function,
+ *   confirmImport: Function, undoImport: Function }} `setDateOrder()` without an order asks again.
+ *   `undoImport` resolves to true on success.
  */
 export function useImport() {
 	const { files } = useServices();
@@ -49,14 +54,23 @@ export function useImport() {
 		}
 	}
 
+	/** Asks about the first unended attack without an answer; without one, shows the preview. */
+	async function reviewDraft(draft) {
+		const { parsedImport, endAnswers } = draft;
+		setProgress({ phase: 'comparing', fraction: 1 });
+		const report = await trackingStore.read((reader) =>
+			previewImport(reader, parsedImport, { now: getNow(), endAnswers }),
+		);
+		const promptIndex = report.endPrompts.findIndex(({ attack }) => !endAnswers[attack.id]);
+		setStep({ ...draft, name: promptIndex < 0 ? 'preview' : 'attackEnd', report, promptIndex });
+	}
+
 	async function previewFile(file, dateOrder) {
 		const options = { now: getNow(), getUtcOffsetMinutes: getDeviceOffsetMinutes, dateOrder };
 		const parsedImport = await runInTimeSlices(createImportTask(file.text, options), (fraction) =>
 			setProgress({ phase: 'readingFile', fraction }),
 		);
-		setProgress({ phase: 'comparing', fraction: 1 });
-		const report = await trackingStore.read((reader) => previewImport(reader, parsedImport));
-		setStep({ name: 'preview', file, dateOrder, parsedImport, report });
+		await reviewDraft({ file, dateOrder, parsedImport, endAnswers: {} });
 	}
 
 	function showReadError(error, file) {
@@ -87,6 +101,12 @@ export function useImport() {
 			(error) => showReadError(error, step.file),
 		);
 
+	const answerEndPrompt = (attackId, answer) =>
+		runAction(
+			() => reviewDraft({ ...step, endAnswers: { ...step.endAnswers, [attackId]: answer } }),
+			(error) => showReadError(error, step.file),
+		);
+
 	const confirmImport = () =>
 		runAction(async () => {
 			const onProgress = (fraction) => setProgress({ phase: 'importing', fraction });
@@ -94,7 +114,7 @@ export function useImport() {
 			// An undo would delete records that were only missing because they had not downloaded yet.
 			const canUndo = !isLogDownloading(syncEngine.statusStore.getState());
 			const { result, undo } = await trackingStore.write((writer) =>
-				writeImport(writer, step.parsedImport, { onProgress }),
+				writeImport(writer, step.parsedImport, { endAnswers: step.endAnswers, onProgress }),
 			);
 			setStep({ name: 'result', report: result, undo: canUndo ? undo : null });
 		}, reportFailedWrite);
@@ -106,5 +126,5 @@ export function useImport() {
 			setStep({ name: 'start' });
 		}, reportFailedWrite);
 
-	return { step, progress, pickFile, setDateOrder, confirmImport, undoImport };
+	return { step, progress, pickFile, setDateOrder, answerEndPrompt, confirmImport, undoImport };
 }

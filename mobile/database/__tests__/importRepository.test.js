@@ -8,6 +8,8 @@ import fc from 'fast-check';
 import { createTestStore } from '@/testing/createTestStore';
 import { createMigraineBuddyCsv } from '../../../core/import/__tests__/migraineBuddyFile';
 import { NOW, trackingLogArbitrary } from '../../../core/import/__tests__/trackingLogArbitrary';
+import { buildAttack, buildDose, buildPainPoint } from '../../../core/testing/recordBuilders';
+import { loadHomeOverview } from '../homeRepository';
 import { previewImport, writeImport } from '../importRepository';
 import { syncQueue } from '../tables';
 import { loadWholeTrackingLog } from '../trackingLogRepository';
@@ -28,6 +30,7 @@ async function createAccount() {
 	const { store } = await createTestStore({ now: NOW });
 	return {
 		store,
+		previewFile: (file) => store.read((reader) => previewImport(reader, file, { now: NOW })),
 		importFile: (file, options) => store.write((writer) => writeImport(writer, file, options)),
 		loadLog: () => store.read(loadWholeTrackingLog),
 		listQueue: () => store.read((reader) => reader.select().from(syncQueue)),
@@ -36,15 +39,31 @@ async function createAccount() {
 
 describe('previewImport', () => {
 	it('reports the counts and the date span, and writes nothing', async () => {
-		const { store, loadLog } = await createAccount();
-		expect(await store.read((reader) => previewImport(reader, FILE))).toEqual({
+		const { previewFile, loadLog } = await createAccount();
+		expect(await previewFile(FILE)).toEqual({
 			effectCounts: { ...NO_EFFECTS, added: 4 },
 			changeCount: 4,
 			typeCounts: { attack: 2, painPoint: 1, medicationDose: 1 },
 			dateSpan: { startDate: '2025-03-21', endDate: '2025-04-25' },
 			skippedRows: [],
+			endPrompts: [],
 		});
 		expect(await loadLog()).toEqual(createTrackingLog());
+	});
+
+	it('prompts for the end of each stale attack, and lets only the latest continue', async () => {
+		const { previewFile } = await createAccount();
+		const [latest, earliest] = ['2026-06-12T10:00:00Z', '2026-05-01T09:00:00Z'].map((startAt) =>
+			buildAttack(startAt, { endAt: null }),
+		);
+		const painPoint = buildPainPoint(latest, 6);
+		const dose = buildDose('2026-06-13T08:00:00Z', { attackId: latest.id });
+		const file = parseExport(createTrackingLog([latest, earliest, painPoint, dose]));
+		expect((await previewFile(file)).endPrompts).toEqual([
+			{ attack: earliest, painPoints: [], lastEventAt: earliest.startAt, canContinue: false },
+			{ attack: latest, painPoints: [painPoint], lastEventAt: dose.takenAt, canContinue: true },
+		]);
+		expect((await previewFile(parseRows([ONGOING_ROW]))).endPrompts).toEqual([]);
 	});
 });
 
@@ -68,11 +87,14 @@ describe('writeImport', () => {
 		const indexById = (log) =>
 			Object.fromEntries(flattenTrackingLog(log).map((record) => [record.id, record]));
 		const property = fc.asyncProperty(trackingLogArbitrary, async (trackingLog) => {
-			const { importFile, loadLog } = await createAccount();
-			await importFile(parseExport(trackingLog));
+			const { store, importFile, loadLog } = await createAccount();
+			const endAnswers = { [trackingLog.attacks[0]?.id]: { action: 'continue' } };
+			await importFile(parseExport(trackingLog), { endAnswers });
 			const importedLog = await loadLog();
 			expect(indexById(importedLog)).toEqual(indexById(trackingLog));
 			expect(computeStatistics(importedLog, range)).toEqual(computeStatistics(trackingLog, range));
+			const { endPrompt } = await store.read((reader) => loadHomeOverview(reader, { now: NOW }));
+			expect(endPrompt).toBeNull();
 		});
 		await fc.assert(property, { seed: 4, numRuns: 25 });
 	});
@@ -121,9 +143,37 @@ describe('writeImport', () => {
 	it('skips an ongoing attack while another is in progress', async () => {
 		const { store, importFile, loadLog } = await createAccount();
 		await store.write((writer) => writer.create('attack', { startAt: NOW, status: 'in_progress' }));
-		const { result } = await importFile(parseRows([{ ...ONGOING_ROW, 'Pain Level': '3' }]));
-		expect(result.skippedRows).toMatchObject([{ reason: 'second_ongoing_attack' }]);
+		const file = parseRows([{ ...ONGOING_ROW, 'Pain Level': '3' }]);
+		const endAnswers = { [file.trackingLog.attacks[0].id]: { action: 'continue' } };
+		const { result } = await importFile(file, { endAnswers });
+		expect(result.endPrompts).toMatchObject([{ canContinue: false }]);
+		expect(result.skippedRows).toMatchObject([{ reason: 'unended_attack' }]);
 		expect(await loadLog()).toMatchObject({ attacks: [{ startAt: NOW }], painPoints: [] });
+	});
+
+	it('keeps the dose of a skipped attack, and adds the attack once it has an end', async () => {
+		const { previewFile, importFile, loadLog } = await createAccount();
+		const file = parseRows([
+			{ Lasted: 'Ongoing', 'Pain Level': '5', 'Helpful Medication': '1x Maxalt' },
+		]);
+		const { result } = await importFile(file);
+		expect(result.skippedRows).toEqual([
+			{ recordType: 'attack', reason: 'unended_attack', startAt: ATTACK.startAt },
+		]);
+		expect(flattenTrackingLog(await loadLog())).toMatchObject([{ name: 'Maxalt', attackId: null }]);
+
+		const { id, endAt } = ATTACK;
+		await importFile(file, { endAnswers: { [id]: { action: 'end', endAt } } });
+		expect(await loadLog()).toMatchObject({
+			attacks: [{ id, endAt, status: 'ended' }],
+			painPoints: [{ attackId: id, level: 5 }],
+			medicationDoses: [{ attackId: id }],
+		});
+		expect(await previewFile(file)).toMatchObject({
+			changeCount: 0,
+			skippedRows: [],
+			endPrompts: [],
+		});
 	});
 
 	it('ends an attack that was ongoing in an earlier file', async () => {

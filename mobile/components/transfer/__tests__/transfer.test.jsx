@@ -51,6 +51,27 @@ describe('ImportScreen', () => {
 		});
 	});
 
+	it('asks when each unended attack ended, and refuses an invalid end', async () => {
+		const { files } = await openScreen('/import');
+		files.pickTextFile.mockResolvedValueOnce({
+			fileName: 'diary.csv',
+			text: '#,Started,Lasted\n1,2022-06-20 9:00,Ongoing\n2,2022-05-04 6:55,Ongoing',
+		});
+		await pressControl('Choose a file');
+		expect(screen.getByText(/^It started on 4\sMay\s2022/)).toBeVisible();
+		expect(screen.queryByText('Still going')).toBeNull();
+		await pressControl('It ended then');
+		expect(screen.getByText('Attack 1 of 2')).toBeVisible();
+		await pressControl(/^Use /);
+		await pressControl('It ended then');
+
+		expect(screen.getByText('Still going')).toBeVisible();
+		await pressControl('Leave it out');
+		await pressControl('Import 1 entry');
+		expect(screen.getByLabelText('Added: 1')).toBeVisible();
+		expect(screen.getByText(/^The attack of 20\sJun\s2022 has no end/)).toBeVisible();
+	});
+
 	it('ignores a cancelled picker, and names why a file was not read', async () => {
 		const { files } = await openScreen('/import');
 		files.pickTextFile.mockResolvedValueOnce(null);

@@ -1,0 +1,77 @@
+import { findAttackEndIssue } from '@fernshade/core/schemas';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '@/components/ui/Button';
+import ButtonRow from '@/components/ui/ButtonRow';
+import DateTimeField from '@/components/ui/DateTimeField';
+import EmptyState from '@/components/ui/EmptyState';
+import Tag from '@/components/ui/Tag';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useGetNow } from '@/hooks/useGetNow';
+import ImportLayout from './ImportLayout';
+
+/** Asks about an attack that has no end in the file. */
+export default function ImportAttackEndStep({ step, progress, answerEndPrompt }) {
+	const { t } = useTranslation('transfer');
+	const { formatDate, formatTime } = useFormatters();
+	const getNow = useGetNow();
+	const [chosenEndAt, setChosenEndAt] = useState(null);
+
+	const { endPrompts } = step.report;
+	const { attack, painPoints, lastEventAt, canContinue } = endPrompts[step.promptIndex];
+	const endAt = chosenEndAt ?? lastEventAt;
+	const issue = findAttackEndIssue({ ...attack, endAt }, { now: getNow(), painPoints });
+	const isBusy = progress !== null;
+	const description = t('attackEnd.description', {
+		date: formatDate(attack.startAt, 'dayMonthYear'),
+		time: formatTime(attack.startAt),
+	});
+
+	function confirmEnd() {
+		setChosenEndAt(endAt);
+		if (!issue) answerEndPrompt(attack.id, { action: 'end', endAt });
+	}
+
+	const renderAlternative = (action) => (
+		<Button
+			variant="secondary"
+			label={t(`attackEnd.${action}`)}
+			disabled={isBusy}
+			onPress={() => answerEndPrompt(attack.id, { action })}
+		/>
+	);
+	return (
+		<ImportLayout
+			announcement={description}
+			progress={progress}
+			actions={
+				<>
+					<ButtonRow>
+						{renderAlternative('skip')}
+						{canContinue && renderAlternative('continue')}
+					</ButtonRow>
+					<Button label={t('attackEnd.end')} isBusy={isBusy} onPress={confirmEnd} />
+				</>
+			}
+		>
+			<EmptyState icon={Clock} title={t('attackEnd.title')} description={description}>
+				{endPrompts.length > 1 && (
+					<Tag
+						label={t('attackEnd.position', {
+							position: step.promptIndex + 1,
+							total: endPrompts.length,
+						})}
+					/>
+				)}
+			</EmptyState>
+			<DateTimeField
+				label={t('attackEnd.label')}
+				hint={t('attackEnd.hint')}
+				value={endAt}
+				issue={chosenEndAt && issue}
+				onChange={setChosenEndAt}
+			/>
+		</ImportLayout>
+	);
+}
