@@ -1,3 +1,4 @@
+import { getNameKey } from '@fernshade/core/catalogs';
 import { sql } from 'drizzle-orm';
 
 function selectChips(type, field) {
@@ -6,7 +7,8 @@ function selectChips(type, field) {
 }
 
 /**
- * Lists every chip that the member has used in a field, the most used first.
+ * Lists every chip that the member has used in a field, the most used first, then the most recent.
+ * Spellings with one name key count together, under the most used spelling.
  *
  * @param {object} reader
  * @param {{ field: 'symptoms' | 'triggers' | 'warningSigns' }} params
@@ -16,8 +18,15 @@ export async function listUsedChips(reader, { field }) {
 	const sources = [selectChips('attack', field)];
 	if (field === 'warningSigns') sources.push(selectChips('earlySign', 'signs'));
 	const rows = await reader.values(
-		sql`select chip from (${sql.join(sources, sql` union all `)})
+		sql`select chip, count(*) from (${sql.join(sources, sql` union all `)})
 			group by chip order by count(*) desc, max(start_ms) desc`,
 	);
-	return rows.map(([chip]) => chip);
+	const usagesByKey = new Map();
+	for (const [chip, useCount] of rows) {
+		const usage = usagesByKey.get(getNameKey(chip)) ?? { chip, useCount: 0 };
+		usagesByKey.set(getNameKey(chip), { ...usage, useCount: usage.useCount + useCount });
+	}
+	return [...usagesByKey.values()]
+		.sort((first, second) => second.useCount - first.useCount)
+		.map(({ chip }) => chip);
 }

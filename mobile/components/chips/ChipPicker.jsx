@@ -9,12 +9,8 @@ import QueryBoundary from '@/components/ui/QueryBoundary';
 import { listUsedChips } from '@/database/chipRepository';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
+import { removeDuplicates } from '@/lib/collections';
 import CustomChipSheet from './CustomChipSheet';
-
-function removeDuplicateChips(chips) {
-	const keys = chips.map(getNameKey);
-	return chips.filter((_, index) => keys.indexOf(keys[index]) === index);
-}
 
 function ChipOptions({ field, usedChips, label, error, value, onChange }) {
 	const { t } = useTranslation('attacks');
@@ -41,7 +37,7 @@ function ChipOptions({ field, usedChips, label, error, value, onChange }) {
 			aria-label={label ?? t(`fields.${field}`)}
 			error={isFull ? t('chips.limitReached', { maximum: MAX_CHIP_COUNT }) : error}
 		>
-			{removeDuplicateChips([...options, ...value]).map((chip) => {
+			{removeDuplicates([...options, ...value], getNameKey).map((chip) => {
 				const isSelected = selectedKeys.includes(getNameKey(chip));
 				return (
 					<Chip

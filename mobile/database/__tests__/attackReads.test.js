@@ -42,6 +42,16 @@ describe('loadHomeOverview', () => {
 		expect(lastAttackDate).toBe('2026-05-28');
 	});
 
+	it.each([
+		['2026-06-01T23:59:00-07:00', false],
+		['2026-06-02T00:00:00-07:00', true],
+		['2026-06-02T15:59:00+09:00', false],
+	])('counts 72 elapsed hours after travel, at %s', async (currentTime, isPromptExpected) => {
+		const { runLoader } = await createStoreWithAttacks([{ startAt: '2026-05-30T09:00:00+02:00' }]);
+		const { endPrompt } = await runLoader(loadHomeOverview, { now: currentTime });
+		expect(endPrompt !== null).toBe(isPromptExpected);
+	});
+
 	it('treats the later of two attacks in progress as ongoing, and asks about the other', async () => {
 		const { attacks, runLoader } = await createStoreWithAttacks([
 			{ startAt: '2026-06-02T11:00:00Z' },
@@ -101,6 +111,23 @@ describe('loadHistory', () => {
 });
 
 describe('listUsedChips', () => {
+	it('orders by the use count of each name key, then by the latest use', async () => {
+		const { runLoader } = await createStoreWithAttacks(
+			[
+				['Red wine', 'stress'],
+				['Red wine', 'stress', 'alcohol'],
+				['red  wine', 'stress'],
+				['RED WINE', 'poor_sleep'],
+			].map((triggers, index) => ({ ...getWindowOn(addDays('2026-05-01', index)), triggers })),
+		);
+		expect(await runLoader(listUsedChips, { field: 'triggers' })).toEqual([
+			'Red wine',
+			'stress',
+			'poor_sleep',
+			'alcohol',
+		]);
+	});
+
 	it('counts warning signs of attacks and early signs together', async () => {
 		const { store, runLoader } = await createStoreWithAttacks([
 			{ ...getWindowOn('2016-06-01'), warningSigns: ['thirst', 'Cold hands'] },
