@@ -1,8 +1,10 @@
 // Write operations on attacks. `writer` is a `RecordWriter`.
-import { compareEventTimes, shiftEventTime } from '@fernshade/core/time';
+import { compareEventTimes, MINUTE_MS, shiftEventTime } from '@fernshade/core/time';
 import { findOngoingAttack, FOLLOW_UP_KEY, loadAttackEvents } from './attackRepository';
 import { setValue } from './keyValueRepository';
 import { findRecord } from './recordRepository';
+
+const REPEATED_LEVEL_WINDOW_MS = MINUTE_MS;
 
 const getStatus = (endAt) => (endAt ? 'ended' : 'in_progress');
 
@@ -63,7 +65,8 @@ export function updateAttack(writer, attackId, changes) {
 }
 
 /**
- * Records the current pain level of an attack.
+ * Records the current pain level of an attack. It is idempotent under repeated taps: the latest
+ * level again within a minute is the same point.
  *
  * @param {object} writer
  * @param {object} attack
@@ -71,6 +74,11 @@ export function updateAttack(writer, attackId, changes) {
  * @returns {Promise<object>} The pain point.
  */
 export async function addPainPoint(writer, attack, level) {
+	const lastPoint = (await loadAttackEvents(writer.transaction, attack)).painPoints.at(-1);
+	const isRepeated =
+		lastPoint?.level === level &&
+		compareEventTimes(writer.now, lastPoint.at) < REPEATED_LEVEL_WINDOW_MS;
+	if (isRepeated) return lastPoint;
 	return writer.create('painPoint', {
 		attackId: attack.id,
 		at: await getNextEventTime(writer, attack),
@@ -103,15 +111,17 @@ export function setFollowUpAttack(writer, attackId) {
 }
 
 /**
- * Ends an attack now and offers its follow-up. An attack that has already ended keeps its end.
+ * Ends an attack and offers its follow-up. An attack that has already ended keeps its end.
  *
  * @param {object} writer
  * @param {object} attack
+ * @param {string} [chosenEndAt] - Defaults to now.
  * @returns {Promise<object>} The attack.
  */
-export async function endAttack(writer, attack) {
+export async function endAttack(writer, attack, chosenEndAt) {
 	const storedAttack = await findRecord(writer.transaction, attack.id);
-	const endAt = storedAttack?.endAt ?? (await getNextEventTime(writer, storedAttack ?? attack));
+	const endAt =
+		storedAttack?.endAt ?? chosenEndAt ?? (await getNextEventTime(writer, storedAttack ?? attack));
 	await setFollowUpAttack(writer, attack.id);
 	return updateAttack(writer, attack.id, { endAt });
 }

@@ -1,4 +1,4 @@
-import { compareEventTimes, HOUR_MS } from '@fernshade/core/time';
+import { compareEventTimes, HOUR_MS, MINUTE_MS } from '@fernshade/core/time';
 import { createTestStore } from '@/testing/createTestStore';
 import { loadAttackEvents } from '../attackRepository';
 import { addPainPoint, createAttack, deleteAttack, endAttack, startAttack } from '../attackWrites';
@@ -29,6 +29,19 @@ describe('createAttack', () => {
 		expect(await store.read((reader) => listRecords(reader, 'painPoint'))).toMatchObject([
 			{ level: 0 },
 		]);
+	});
+});
+
+describe('addPainPoint', () => {
+	it('stores a repeated level once within a minute', async () => {
+		const { store, clock, attack } = await startTestAttack();
+		const addLevel = (level) => store.write((writer) => addPainPoint(writer, attack, level));
+		await Promise.all([8, 8, 4, 8, 8].map(addLevel));
+		clock.nowMs += 2 * MINUTE_MS;
+		await addLevel(8);
+
+		const { painPoints } = await store.read((reader) => loadAttackEvents(reader, attack));
+		expect(painPoints.map(({ level }) => level)).toEqual([8, 4, 8, 8]);
 	});
 });
 
