@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import FirstDownloadGate from '@/components/account/FirstDownloadGate';
 import CardList from '@/components/ui/CardList';
 import EmptyState from '@/components/ui/EmptyState';
 import FloatingButton from '@/components/ui/FloatingButton';
@@ -55,11 +56,13 @@ export default function HistoryScreen() {
 				ListEmptyComponent={
 					<QueryBoundary query={query}>
 						{() => (
-							<EmptyState
-								icon={CalendarDays}
-								title={t(filter.range ? 'empty.filteredTitle' : 'empty.title')}
-								description={t('empty.description')}
-							/>
+							<FirstDownloadGate>
+								<EmptyState
+									icon={CalendarDays}
+									title={t(filter.range ? 'empty.filteredTitle' : 'empty.title')}
+									description={t('empty.description')}
+								/>
+							</FirstDownloadGate>
 						)}
 					</QueryBoundary>
 				}
