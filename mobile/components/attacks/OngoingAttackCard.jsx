@@ -2,7 +2,7 @@ import { MAX_PAIN_LEVEL } from '@fernshade/core/schemas';
 import { compareEventTimes, toEpochMs } from '@fernshade/core/time';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Sparkline from '@/components/charts/Sparkline';
 import TookMedicationButton from '@/components/doses/TookMedicationButton';
 import ButtonRow from '@/components/ui/ButtonRow';
@@ -16,6 +16,9 @@ import { useTrackingWrite } from '@/hooks/useTrackingWrite';
 import EndAttackButton from './EndAttackButton';
 import PainKeypad from './PainKeypad';
 import { describePainLevel } from './painLevels';
+
+// In a narrower window, a second icon would wrap End attack onto a row of its own.
+const MIN_TWO_ICON_WIDTH = 390;
 
 function LatestEvents({ painPoints, doses, now }) {
 	const { t } = useTranslation('attacks');
@@ -58,6 +61,7 @@ export default function OngoingAttackCard({ attack, painPoints, doses, now, onTo
 	const { t } = useTranslation('attacks');
 	const { formatDuration } = useFormatters();
 	const writeTracking = useTrackingWrite();
+	const { width } = useWindowDimensions();
 
 	function handlePainLevel(level) {
 		writeTracking((writer) => addPainPoint(writer, attack, level), {
@@ -78,7 +82,7 @@ export default function OngoingAttackCard({ attack, painPoints, doses, now, onTo
 				<LatestEvents painPoints={painPoints} doses={doses} now={now} />
 				<PainKeypad onSelect={handlePainLevel} />
 				<ButtonRow>
-					<TookMedicationButton hasIcon onPress={onTookMedication} />
+					<TookMedicationButton hasIcon={width >= MIN_TWO_ICON_WIDTH} onPress={onTookMedication} />
 					<EndAttackButton variant="accent" attack={attack} />
 				</ButtonRow>
 			</View>

@@ -46,6 +46,7 @@ export default function HomeScreen() {
 	) : (
 		followUpAttack && <FollowUpCard attack={followUpAttack} />
 	);
+	const canPinSecondaryActions = !isStacked && (canPinCard || !ongoing);
 	const secondaryActions = (
 		<ButtonRow>
 			{!ongoing && <TookMedicationButton onPress={openDoseSheet} />}
@@ -70,7 +71,7 @@ export default function HomeScreen() {
 			footer={
 				<>
 					{canPinCard && attackCard}
-					{!isStacked && secondaryActions}
+					{canPinSecondaryActions && secondaryActions}
 					<Button
 						size="hero"
 						icon={ongoing ? undefined : Plus}
@@ -81,7 +82,7 @@ export default function HomeScreen() {
 			}
 		>
 			{!canPinCard && attackCard}
-			{isStacked && secondaryActions}
+			{!canPinSecondaryActions && secondaryActions}
 			<RecoveryCard />
 			<MedicationNotice />
 			{!ongoing && (
