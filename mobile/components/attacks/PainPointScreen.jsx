@@ -11,8 +11,7 @@ import DateTimeField from '@/components/ui/DateTimeField';
 import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { useTrackingWrite } from '@/hooks/useTrackingWrite';
-import { confirmDeletion } from '@/stores/overlayStore';
+import { useRemoveRecord } from '@/hooks/useRemoveRecord';
 import PainLevelField from './PainLevelField';
 
 const painPointFormSchema = z.object({
@@ -25,7 +24,7 @@ const painPointFormSchema = z.object({
 export default function PainPointScreen({ attack, painPoints, now }) {
 	const { t } = useTranslation('attacks');
 	const { painPointId } = useLocalSearchParams();
-	const writeTracking = useTrackingWrite();
+	const confirmAndRemove = useRemoveRecord();
 	const [painPoint] = useState(() => painPoints.find(({ id }) => id === painPointId));
 	const { form, timeIssues, submit, close } = useRecordForm({
 		schema: painPointFormSchema,
@@ -40,17 +39,12 @@ export default function PainPointScreen({ attack, painPoints, now }) {
 	});
 
 	async function handleDelete() {
-		if (
-			!(await confirmDeletion({
-				title: t('pain.deleteTitle'),
-				description: t('pain.deleteDescription'),
-			}))
-		)
-			return;
-		const { isSaved } = await writeTracking((writer) => writer.remove(painPoint.id), {
+		const isRemoved = await confirmAndRemove(painPoint.id, {
+			title: t('pain.deleteTitle'),
+			description: t('pain.deleteDescription'),
 			undoMessage: t('pain.deleted'),
 		});
-		if (isSaved) close();
+		if (isRemoved) close();
 	}
 
 	return (
