@@ -73,7 +73,8 @@ export default function Slider({
 				<View
 					accessible
 					collapsable={false}
-					role="slider"
+					// iOS gives `role="slider"` no adjustable trait, without which VoiceOver cannot step it.
+					accessibilityRole="adjustable"
 					tabIndex={0}
 					aria-label={label}
 					aria-valuemin={0}
