@@ -93,12 +93,16 @@ test('Quick Log corrects one pain point by drag and keyboard, and keeps custom c
 	await expect(getText(page, 'Attack in progress')).toBeHidden();
 });
 
-test('one-tap writes can be undone, and the follow-up saves as it goes', async ({ openApp }) => {
+test('on a small phone, one-tap writes can be undone, and the follow-up saves as it goes', async ({
+	openApp,
+}) => {
 	const page = await openApp(
 		await createMember({ records: buildAttackRecords({ startHoursAgo: 2, levels: [3] }) }),
+		{ viewport: { width: 360, height: 640 } },
 	);
 	await getButton(page, 'Add pain point 9').click();
 	await expect(getText(page, /^Severe/)).toBeVisible();
+	await expect(getButton(page, 'End attack')).toBeInViewport({ ratio: 1 });
 	await getButton(page, 'Undo').click();
 	await expect(getText(page, /^Mild/)).toBeVisible();
 	await getButton(page, 'End attack').click();
@@ -165,6 +169,9 @@ test('an attack at 00:30 in Berlin stays on its day in London', async ({ openApp
 	});
 	await getButton(londonPage, /Started at 00:3\d Yesterday/).click();
 	await expect(londonPage.getByRole('heading', { name: /Sunday,? 1 March/ })).toBeVisible();
+	await getButton(londonPage, 'Edit').click();
+	await expect(getTimeInput(londonPage, 'Started')).toHaveValue(/^00:3/);
+	await expect(getText(londonPage, /where you logged it, UTC\+01:00$/)).toBeVisible();
 });
 
 test('the editor names each invalid value, offers its correction and keeps the other input', async ({
@@ -202,7 +209,7 @@ test('the editor names each invalid value, offers its correction and keeps the o
 	await expect(getText(page, 'Kept text')).toBeVisible();
 });
 
-test('a past attack can be logged while another is in progress, and its pain point edited', async ({
+test('a past attack needs chosen times, is logged while another is in progress, and can be edited', async ({
 	openApp,
 }) => {
 	const page = await openApp(
@@ -213,9 +220,16 @@ test('a past attack can be logged while another is in progress, and its pain poi
 	await getButton(page, 'Past attack').click();
 	await setPain(page, 7);
 	await getButton(page, 'Save').click();
+	await expect(getText(page, /^Please choose a time/)).toHaveCount(2);
+	await getTimeInput(page, 'Started').fill('09:00');
+	await getTimeInput(page, 'Ended').fill('14:30');
+	await getButton(page, /^Started, date/).click();
+	await getButton(page, 'Previous month').click();
+	await getButton(page, / 15 /).click();
+	await getButton(page, 'Save').click();
 	await expect(getButton(page, /Attack in progress/)).toBeVisible();
 
-	await getButton(page, /^7 Attack ·/).click();
+	await getButton(page, /^7 Attack · 5\sh 30\smin/).click();
 	await getButton(page, '1 pain point').click();
 	await getButton(page, /^7 Severe/).click();
 	await setPain(page, 5);

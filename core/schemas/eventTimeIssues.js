@@ -1,5 +1,11 @@
 // Rules for times that a member edits. They depend on `now` and on other records, so sync skips them.
-import { addDays, compareEventTimes, getLocalDate, setWallClock } from '../time/index.js';
+import {
+	addDays,
+	compareEventTimes,
+	getLocalDate,
+	setWallClock,
+	shiftEventTime,
+} from '../time/index.js';
 
 /**
  * @typedef {object} EventTimeIssue
@@ -55,6 +61,19 @@ export function findAttackStartIssue({ startAt: value }, { now, painPoints }) {
 	return limit && isAfter(value, limit)
 		? { code: 'start_excludes_pain_point', value, limit, correction: limit }
 		: null;
+}
+
+/**
+ * Checks that a start which moves an attack's events with it leaves none of them in the future.
+ *
+ * @param {{ startAt: string }} attack
+ * @param {{ now: string, lastEventAt: string }} options - `lastEventAt` is the moved time.
+ * @returns {EventTimeIssue | null}
+ */
+export function findMovedEventIssue({ startAt: value }, { now, lastEventAt: limit }) {
+	if (!isAfter(limit, now)) return null;
+	const correction = shiftEventTime(value, compareEventTimes(now, limit));
+	return { code: 'moved_event_in_future', value, limit, correction };
 }
 
 /**

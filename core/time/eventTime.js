@@ -24,6 +24,18 @@ export function getDeviceOffsetMinutes(epochMs) {
 }
 
 /**
+ * Formats a UTC offset.
+ *
+ * @param {number} offsetMinutes - Minutes east of UTC.
+ * @returns {string} `+HH:mm` or `-HH:mm`
+ */
+export function formatOffset(offsetMinutes) {
+	const magnitude = Math.abs(offsetMinutes);
+	const sign = offsetMinutes < 0 ? '-' : '+';
+	return `${sign}${padTwoDigits(Math.floor(magnitude / 60))}:${padTwoDigits(magnitude % 60)}`;
+}
+
+/**
  * Formats an instant as an event time with milliseconds.
  *
  * @param {number} epochMs
@@ -32,9 +44,7 @@ export function getDeviceOffsetMinutes(epochMs) {
  */
 export function toEventTime(epochMs, offsetMinutes = getDeviceOffsetMinutes(epochMs)) {
 	const wallClock = new Date(epochMs + offsetMinutes * MINUTE_MS).toISOString().slice(0, -1);
-	const magnitude = Math.abs(offsetMinutes);
-	const sign = offsetMinutes < 0 ? '-' : '+';
-	return `${wallClock}${sign}${padTwoDigits(Math.floor(magnitude / 60))}:${padTwoDigits(magnitude % 60)}`;
+	return wallClock + formatOffset(offsetMinutes);
 }
 
 /**
@@ -80,7 +90,23 @@ export function compareEventTimes(first, second) {
 	return toEpochMs(first) - toEpochMs(second);
 }
 
-function isInDeviceZone(eventTime) {
+/**
+ * Tells an event time from a date, which a form holds until the member chooses a time.
+ *
+ * @param {string} dateOrEventTime
+ * @returns {boolean}
+ */
+export function hasTimeOfDay(dateOrEventTime) {
+	return dateOrEventTime.includes('T');
+}
+
+/**
+ * Tells whether an event time has the offset that the device's zone has at that instant.
+ *
+ * @param {string} eventTime
+ * @returns {boolean}
+ */
+export function isInDeviceZone(eventTime) {
 	return getOffsetMinutes(eventTime) === getDeviceOffsetMinutes(toEpochMs(eventTime));
 }
 
@@ -120,4 +146,15 @@ export function setWallClock(
 	const offsetMinutes = getOffsetMinutes(eventTime);
 	const epochMs = Date.UTC(year, month - 1, day, hour, minute - offsetMinutes) + subMinuteMs;
 	return toEventTime(epochMs, offsetMinutes);
+}
+
+/**
+ * Moves an event time to another date by `setWallClock`. A date without a time stays without one.
+ *
+ * @param {string} dateOrEventTime
+ * @param {string} date - `YYYY-MM-DD`
+ * @returns {string}
+ */
+export function setLocalDate(dateOrEventTime, date) {
+	return hasTimeOfDay(dateOrEventTime) ? setWallClock(dateOrEventTime, { date }) : date;
 }

@@ -3,6 +3,7 @@ import { getFontMetrics } from '@/lib/theme';
 export default function BrowserTimePicker({
 	label,
 	value,
+	isUnset,
 	onChange,
 	theme: { colors, textScale },
 }) {
@@ -10,7 +11,7 @@ export default function BrowserTimePicker({
 		<input
 			type="time"
 			aria-label={label}
-			value={value}
+			value={isUnset ? '' : value}
 			onChange={(event) => event.target.value && onChange(event.target.value)}
 			style={{
 				minHeight: 48,

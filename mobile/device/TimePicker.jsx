@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 /** Picks a wall-clock time, `HH:mm`. `renderButton(onPress)` draws the control that opens Android's dialog. */
 export default function TimePicker({
 	value,
+	isUnset,
 	onChange,
 	label,
 	theme,
@@ -24,6 +25,8 @@ export default function TimePicker({
 			DateTimePickerAndroid.open({ ...pickerProps, is24Hour: uses24HourClock }),
 		);
 	}
+	// The iOS picker has no empty state, so a button reveals it.
+	if (isUnset) return renderButton(() => onChange(value));
 	return (
 		<DateTimePicker
 			{...pickerProps}

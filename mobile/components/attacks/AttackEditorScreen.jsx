@@ -1,4 +1,4 @@
-import { compareEventTimes } from '@fernshade/core/time';
+import { compareEventTimes, getLocalDate, hasTimeOfDay } from '@fernshade/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ChipSections from '@/components/chips/ChipSections';
@@ -25,10 +25,10 @@ import PainLevelField from './PainLevelField';
 export default function AttackEditorScreen({ canBeInProgress, now, ...detail }) {
 	const { t } = useTranslation('attacks');
 	const [attack] = useState(detail.attack);
-	const [isEndEdited, setIsEndEdited] = useState(false);
+	const [isEndDateEdited, setIsEndDateEdited] = useState(false);
 	const { formatDuration } = useFormatters();
 	const original = { ...detail, attack };
-	const { form, values, timeIssues, submit } = useRecordForm({
+	const { form, values, timeIssues, setValues, submit } = useRecordForm({
 		schema: attackFormSchema,
 		defaultValues: toFormValues(attack, now),
 		findTimeIssues: (formValues, currentTime) =>
@@ -36,17 +36,22 @@ export default function AttackEditorScreen({ canBeInProgress, now, ...detail }) 
 		write: (writer, formValues) => saveAttackForm(writer, formValues, original),
 	});
 	const { control } = form;
-	const setValue = (name, value) => form.setValue(name, value, { shouldDirty: true });
+	const { errors } = form.formState;
+	const durationHint =
+		[values.startAt, values.endAt].every(hasTimeOfDay) &&
+		t('editor.duration', {
+			duration: formatDuration(compareEventTimes(values.endAt, values.startAt)),
+		});
 	const shouldMoveEvents = resolveEventMove(values, original);
 
 	function handleStartChange(startAt) {
-		if (!isEndEdited && !values.isInProgress) setValue('endAt', followStartDate(values, startAt));
-		setValue('startAt', startAt);
+		const shouldEndFollow = !isEndDateEdited && !values.isInProgress;
+		setValues({ startAt, ...(shouldEndFollow && { endAt: followStartDate(values, startAt) }) });
 	}
 
 	function handleEndChange(endAt) {
-		setIsEndEdited(true);
-		setValue('endAt', endAt);
+		if (getLocalDate(endAt) !== getLocalDate(values.endAt)) setIsEndDateEdited(true);
+		setValues({ endAt });
 	}
 
 	return (
@@ -59,16 +64,16 @@ export default function AttackEditorScreen({ canBeInProgress, now, ...detail }) 
 				value={values.startAt}
 				onChange={handleStartChange}
 				label={t('fields.startAt')}
+				error={errors.startAt?.message}
 				issue={timeIssues.startAt}
 			/>
 			{!values.isInProgress && (
 				<DateTimeField
 					value={values.endAt}
 					onChange={handleEndChange}
-					hint={t('editor.duration', {
-						duration: formatDuration(compareEventTimes(values.endAt, values.startAt)),
-					})}
+					hint={durationHint}
 					label={t('fields.endAt')}
+					error={errors.endAt?.message}
 					issue={timeIssues.endAt}
 				/>
 			)}
@@ -87,7 +92,7 @@ export default function AttackEditorScreen({ canBeInProgress, now, ...detail }) 
 							title={t('editor.moveEvents')}
 							description={t('editor.moveEventsDescription')}
 							value={shouldMoveEvents}
-							onChange={(value) => setValue('shouldMoveEvents', value)}
+							onChange={(value) => setValues({ shouldMoveEvents: value })}
 						/>
 					)}
 				</ListGroup>
@@ -100,7 +105,7 @@ export default function AttackEditorScreen({ canBeInProgress, now, ...detail }) 
 					label={t('editor.peakQuestion')}
 				/>
 			)}
-			<ChipSections values={values} onChange={setValue} />
+			<ChipSections values={values} onChange={(field, chips) => setValues({ [field]: chips })} />
 			<BoundField as={DisabilityField} control={control} name="disabilityLevel" />
 			<BoundField
 				control={control}

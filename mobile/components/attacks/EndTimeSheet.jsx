@@ -1,4 +1,5 @@
 import { findAttackEndIssue } from '@fernshade/core/schemas';
+import { compareEventTimes, getLocalDate, hasTimeOfDay } from '@fernshade/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
@@ -6,7 +7,7 @@ import ButtonRow from '@/components/ui/ButtonRow';
 import DateTimeField from '@/components/ui/DateTimeField';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
-import { updateAttack } from '@/database/attackWrites';
+import { endAttack } from '@/database/attackWrites';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
 
@@ -22,20 +23,26 @@ export default function EndTimeSheet({
 	onClose,
 }) {
 	const { t } = useTranslation('attacks');
-	const { formatDateTime } = useFormatters();
+	const { formatDuration } = useFormatters();
 	const writeTracking = useTrackingWrite();
 	const [chosenEndAt, setChosenEndAt] = useState(null);
 
-	const endAt = chosenEndAt ?? lastEventAt;
-	const issue = findAttackEndIssue({ ...attack, endAt }, { now, painPoints });
+	const hasActivity = compareEventTimes(lastEventAt, attack.startAt) > 0;
+	const endAt = chosenEndAt ?? (hasActivity ? lastEventAt : getLocalDate(attack.startAt));
+	const hasTime = hasTimeOfDay(endAt);
+	const issue = hasTime ? findAttackEndIssue({ ...attack, endAt }, { now, painPoints }) : null;
+	const hint =
+		hasTime &&
+		t(endAt === lastEventAt ? 'endPrompt.lastActivity' : 'editor.duration', {
+			duration: formatDuration(compareEventTimes(endAt, attack.startAt)),
+		});
 
 	async function handleEnd() {
 		setChosenEndAt(endAt);
-		if (issue) return;
-		const { isSaved } = await writeTracking(
-			(writer) => updateAttack(writer, attack.id, { endAt }),
-			{ undoMessage: t('ongoing.ended') },
-		);
+		if (!hasTime || issue) return;
+		const { isSaved } = await writeTracking((writer) => endAttack(writer, attack, endAt), {
+			undoMessage: t('ongoing.ended'),
+		});
 		if (isSaved) onEnded?.();
 	}
 
@@ -53,9 +60,10 @@ export default function EndTimeSheet({
 			<Text tone="muted">{description}</Text>
 			<DateTimeField
 				label={t('fields.endAt')}
-				hint={t('endPrompt.lastActivity', { time: formatDateTime(lastEventAt) })}
+				hint={hint}
 				value={endAt}
-				issue={chosenEndAt && issue}
+				error={chosenEndAt && !hasTime && t('validation:time_required')}
+				issue={issue}
 				onChange={setChosenEndAt}
 			/>
 		</Sheet>

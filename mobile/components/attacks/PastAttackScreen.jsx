@@ -1,23 +1,14 @@
-import { dateSchema, FIELD_DEFAULTS } from '@fernshade/core/schemas';
-import { getLocalDate, HOUR_MS, setWallClock, shiftEventTime } from '@fernshade/core/time';
+import { FIELD_DEFAULTS } from '@fernshade/core/schemas';
+import { getLocalDate } from '@fernshade/core/time';
 import { useLocalSearchParams } from 'expo-router';
 import { useGetNow } from '@/hooks/useGetNow';
+import { getNoonOfEarlierDate } from '@/lib/routeDate';
 import AttackEditorScreen from './AttackEditorScreen';
 
-const SUGGESTED_DURATION_MS = 4 * HOUR_MS;
-
-/** Opens the editor on a suggested window: noon of the route's earlier `date`, or the past hours. */
+/** Opens the editor on the route's earlier `date`, or today. The member chooses both times. */
 export default function PastAttackScreen() {
-	const { date } = useLocalSearchParams();
 	const now = useGetNow()();
-	const isEarlierDate = dateSchema.safeParse(date).success && date < getLocalDate(now);
-	const startAt = isEarlierDate
-		? setWallClock(now, { date, time: '12:00' })
-		: shiftEventTime(now, -SUGGESTED_DURATION_MS);
-	const attack = {
-		...FIELD_DEFAULTS.attack,
-		startAt,
-		endAt: shiftEventTime(startAt, SUGGESTED_DURATION_MS),
-	};
+	const date = getLocalDate(getNoonOfEarlierDate(useLocalSearchParams().date, now) ?? now);
+	const attack = { ...FIELD_DEFAULTS.attack, startAt: date, endAt: date };
 	return <AttackEditorScreen attack={attack} painPoints={[]} doses={[]} now={now} />;
 }

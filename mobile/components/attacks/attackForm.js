@@ -1,9 +1,10 @@
 // The rules of the attack editor. `original` is the attack and its events as the form opened.
 import {
-	eventTimeSchema,
+	addIssue,
 	findAttackEndIssue,
 	findAttackStartIssue,
 	findEventTimeIssue,
+	findMovedEventIssue,
 	RECORD_FIELDS,
 } from '@fernshade/core/schemas';
 import {
@@ -11,7 +12,8 @@ import {
 	compareEventTimes,
 	countDaysBetween,
 	getLocalDate,
-	setWallClock,
+	hasTimeOfDay,
+	setLocalDate,
 	shiftEventTime,
 } from '@fernshade/core/time';
 import * as z from 'zod/mini';
@@ -20,9 +22,14 @@ import { pickChangedFields } from '@/lib/collections';
 
 const { status, ...editableFields } = RECORD_FIELDS.attack;
 
+const chosenTimeSchema = z.string().check((context) => {
+	if (!hasTimeOfDay(context.value)) addIssue(context, { code: 'time_required' });
+});
+
 export const attackFormSchema = z.object({
 	...editableFields,
-	endAt: eventTimeSchema,
+	startAt: chosenTimeSchema,
+	endAt: chosenTimeSchema,
 	isInProgress: z.boolean(),
 	painLevel: z.nullable(RECORD_FIELDS.painPoint.level),
 	shouldMoveEvents: z.nullable(z.boolean()),
@@ -53,7 +60,7 @@ export function toFormValues(attack, now) {
  * @returns {string} The new end.
  */
 export function followStartDate({ startAt, endAt }, newStartAt) {
-	return setWallClock(endAt, { date: addDays(endAt, countDaysBetween(startAt, newStartAt)) });
+	return setLocalDate(endAt, addDays(endAt, countDaysBetween(startAt, newStartAt)));
 }
 
 const getWindow = ({ startAt, endAt, isInProgress }) => ({
@@ -62,19 +69,22 @@ const getWindow = ({ startAt, endAt, isInProgress }) => ({
 });
 
 /**
- * Tells whether pain points and doses move with an attack whose start is on another day. Until the
- * member chooses, they move unless the new window still contains the latest of them.
+ * Tells whether pain points and doses move with an attack's start. On another day they move by
+ * default, unless the new window still contains the latest of them. Within the day, the move is
+ * offered only when the start passes a pain point.
  *
  * @param {object} values
  * @param {{ attack: object, painPoints: object[], doses: object[], lastEventAt: string }} original
  * @returns {boolean | null} Null when there is nothing to offer.
  */
 export function resolveEventMove(values, { attack, painPoints, doses, lastEventAt }) {
-	if (
-		painPoints.length + doses.length === 0 ||
-		getLocalDate(values.startAt) === getLocalDate(attack.startAt)
-	)
-		return null;
+	if (painPoints.length + doses.length === 0 || values.startAt === attack.startAt) return null;
+	if (getLocalDate(values.startAt) === getLocalDate(attack.startAt)) {
+		const excludesPainPoint = painPoints.some(
+			({ at }) => compareEventTimes(at, values.startAt) < 0,
+		);
+		return excludesPainPoint ? (values.shouldMoveEvents ?? false) : null;
+	}
 	return (
 		values.shouldMoveEvents ??
 		findEventTimeIssue(lastEventAt, { now: lastEventAt, attack: getWindow(values) }) !== null
@@ -88,7 +98,8 @@ function getEventShiftMs(values, original) {
 }
 
 /**
- * Checks the edited window. An unchanged one passes even if sync left a pain point outside it.
+ * Checks the edited window. An unchanged one passes even if sync left a pain point outside it. A
+ * time that is not chosen yet is left to the schema.
  *
  * @param {object} values
  * @param {object} original
@@ -99,17 +110,24 @@ export function findWindowIssues(values, original, now) {
 	const editedWindow = getWindow(values);
 	const { id, startAt, endAt } = original.attack;
 	if (id && editedWindow.startAt === startAt && editedWindow.endAt === endAt) return {};
+	if (!hasTimeOfDay(values.startAt)) return {};
 
 	const shiftMs = getEventShiftMs(values, original);
 	const options = {
 		now,
 		painPoints: original.painPoints.map(({ at }) => ({ at: shiftEventTime(at, shiftMs) })),
 	};
-	const startIssue = findAttackStartIssue(editedWindow, options);
+	const startIssue =
+		findAttackStartIssue(editedWindow, options) ??
+		(shiftMs !== 0 &&
+			findMovedEventIssue(editedWindow, {
+				now,
+				lastEventAt: shiftEventTime(original.lastEventAt, shiftMs),
+			}));
 	// The end is judged against the start, so the start is corrected first.
-	return startIssue
-		? { startAt: startIssue }
-		: { endAt: editedWindow.endAt && findAttackEndIssue(editedWindow, options) };
+	if (startIssue) return { startAt: startIssue };
+	const hasEnd = !values.isInProgress && hasTimeOfDay(values.endAt);
+	return { endAt: hasEnd ? findAttackEndIssue(editedWindow, options) : null };
 }
 
 /**

@@ -1,10 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '@/testing/renderApp';
-
-async function pressButton(name) {
-	fireEvent.press(screen.getByRole('button', { name }));
-	await advanceTime();
-}
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { advanceTime, pressButton, renderApp } from '@/testing/renderApp';
 
 const getDatabase = ({ services, user }) => services.sqlite.databases.get(`${user.id}.db`);
 
@@ -18,6 +15,16 @@ function listStored(app, type) {
 		.map((body) => JSON.parse(body));
 }
 
+async function chooseTime(label, hour) {
+	await pressButton(`${label}, time: Choose time`);
+	const { onValueChange } =
+		Platform.OS === 'android'
+			? DateTimePickerAndroid.open.mock.lastCall[0]
+			: screen.getByLabelText(`${label}, time`).props;
+	act(() => onValueChange({}, new Date(2021, 0, 15, hour)));
+	await advanceTime();
+}
+
 describe('the attack log', () => {
 	it('logs an attack, corrects its first pain point with a screen reader, and ends it', async () => {
 		const app = await renderApp();
@@ -26,7 +33,7 @@ describe('the attack log', () => {
 		expect(listStored(app, 'painPoint')).toEqual([]);
 
 		for (let step = 0; step < 3; step += 1) {
-			fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+			fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
 				nativeEvent: { actionName: 'increment' },
 			});
 			await advanceTime();
@@ -37,6 +44,19 @@ describe('the attack log', () => {
 
 		expect(listStored(app, 'painPoint').map(({ level }) => level)).toEqual([2, 8]);
 		expect(listStored(app, 'attack')).toMatchObject([{ status: 'ended' }]);
+	});
+
+	it('suggests no end for an overdue attack without entries, and stores the chosen one', async () => {
+		const app = await renderApp({
+			records: [{ type: 'attack', startAt: '2020-01-10T00:00:00Z', status: 'in_progress' }],
+		});
+		await pressButton('It ended then');
+		expect(screen.getByText(/^Please choose a time/)).toBeOnTheScreen();
+		expect(listStored(app, 'attack')).toMatchObject([{ endAt: null }]);
+
+		await chooseTime('Ended', 21);
+		await pressButton('It ended then');
+		expect(listStored(app, 'attack')[0].endAt).toMatch(/^2020-01-10T21:00/);
 	});
 
 	it('shows a failed write and stays on Home', async () => {
