@@ -10,6 +10,8 @@ import { enqueueRecords, upsertRecords } from './recordRows';
  * @property {string} now - The event time at which the transaction began.
  * @property {(type: string, fields: object) => Promise<object>} create - `fields.id` is optional.
  * @property {(id: string, changes: object) => Promise<object>} update - Throws for a missing id.
+ * @property {(changesById: Map<string, object>) => Promise<object[]>} updateMany - Writes in batches.
+ *   Skips missing ids, and resolves to the other records.
  * @property {(id: string) => Promise<void>} remove - Does nothing for a missing id.
  * @property {((writer: RecordWriter) => Promise<unknown>)[]} undoSteps - Latest change first.
  */
@@ -37,14 +39,23 @@ export function createNewVersion(record, previous, nowMs) {
 export function createRecordWriter(transaction, { nowMs, generateUuid }) {
 	const undoSteps = [];
 
-	async function saveVersion(fields, previous) {
+	function parseVersion(fields, previous) {
 		const parsed = parseRecord(createNewVersion(fields, previous, nowMs));
 		if (!parsed.success) {
 			throw new Error(`Invalid ${fields.type} record: ${formatIssues(parsed.error.issues)}`);
 		}
-		await upsertRecords(transaction, [parsed.data]);
-		await enqueueRecords(transaction, [parsed.data]);
 		return parsed.data;
+	}
+
+	async function storeVersions(versions) {
+		await upsertRecords(transaction, versions);
+		await enqueueRecords(transaction, versions);
+	}
+
+	async function saveVersion(fields, previous) {
+		const version = parseVersion(fields, previous);
+		await storeVersions([version]);
+		return version;
 	}
 
 	async function create(type, fields) {
@@ -56,16 +67,30 @@ export function createRecordWriter(transaction, { nowMs, generateUuid }) {
 		return saveVersion({ ...fields, type, id, deleted: false }, previous);
 	}
 
-	async function update(id, changes) {
-		const previous = await findRecord(transaction, id);
-		if (!previous) throw new Error(`Cannot update record ${id}: it is missing or deleted`);
-		const changedKeys = Object.keys(pickChangedFields(changes, previous));
-		if (changedKeys.length === 0) return previous;
-
+	async function updateMany(changesById) {
+		const recordsById = await getStoredRecords(transaction, [...changesById.keys()]);
 		// Only the changed fields are reverted, so edits made before the undo are kept.
-		const previousValues = Object.fromEntries(changedKeys.map((key) => [key, previous[key]]));
-		undoSteps.unshift((writer) => writer.update(id, previousValues));
-		return saveVersion({ ...previous, ...changes }, previous);
+		const previousValuesById = new Map();
+		for (const [id, previous] of recordsById) {
+			const changes = changesById.get(id);
+			const changedKeys = Object.keys(pickChangedFields(changes, previous));
+			if (previous.deleted || changedKeys.length === 0) continue;
+			previousValuesById.set(
+				id,
+				Object.fromEntries(changedKeys.map((key) => [key, previous[key]])),
+			);
+			recordsById.set(id, parseVersion({ ...previous, ...changes }, previous));
+		}
+		if (previousValuesById.size > 0)
+			undoSteps.unshift((writer) => writer.updateMany(previousValuesById));
+		await storeVersions([...previousValuesById.keys()].map((id) => recordsById.get(id)));
+		return [...recordsById.values()].filter((record) => !record.deleted);
+	}
+
+	async function update(id, changes) {
+		const [record] = await updateMany(new Map([[id, changes]]));
+		if (!record) throw new Error(`Cannot update record ${id}: it is missing or deleted`);
+		return record;
 	}
 
 	async function remove(id) {
@@ -75,5 +100,5 @@ export function createRecordWriter(transaction, { nowMs, generateUuid }) {
 		await saveVersion({ type: previous.type, id, deleted: true }, previous);
 	}
 
-	return { transaction, now: toEventTime(nowMs), create, update, remove, undoSteps };
+	return { transaction, now: toEventTime(nowMs), create, update, updateMany, remove, undoSteps };
 }

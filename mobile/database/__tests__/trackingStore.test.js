@@ -48,6 +48,31 @@ describe('write', () => {
 		});
 	});
 
+	it('updates many records, skips deleted ones, and restores the value of each on undo', async () => {
+		const { store } = await createTestStore();
+		const { result: ids } = await store.write(async (writer) => {
+			const signs = [];
+			for (const note of ['A', 'B', 'C'])
+				signs.push(await writer.update((await createSign(writer)).id, { note }));
+			await writer.remove(signs[2].id);
+			return signs.map(({ id }) => id);
+		});
+		const listNotes = async () =>
+			(await store.read((reader) => listRecords(reader, 'earlySign')))
+				.map(({ note }) => note)
+				.sort();
+
+		const { undo } = await store.write((writer) =>
+			writer.updateMany(new Map(ids.map((id) => [id, { note: 'Edited' }]))),
+		);
+		expect(await listNotes()).toEqual(['Edited', 'Edited']);
+		await undo();
+		expect(await listNotes()).toEqual(['A', 'B']);
+		await expect(store.write((writer) => writer.update(ids[2], { note: '' }))).rejects.toThrow(
+			'missing or deleted',
+		);
+	});
+
 	it('undoes a removal with a version newer than the tombstone', async () => {
 		const { store } = await createTestStore();
 		const { result: sign } = await store.write(createSign);
