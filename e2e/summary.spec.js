@@ -72,7 +72,7 @@ test('the printed name and omitted sections are remembered, on the paper of the 
 		records: buildQuarterRecords(),
 	});
 	const page = await openApp(member, { ...APP_OPTIONS, locale: 'en-US' });
-	await expect(getText(page, /^2 of 5 attacks \(40%\) began/)).toBeVisible();
+	await expect(getText(page, /^2 of 5 attacks in logged cycles \(40%\) began/)).toBeVisible();
 
 	await getButton(page, /^Page options/).click();
 	await page.getByRole('switch', { name: /^Notes/ }).click();

@@ -1,4 +1,4 @@
-import { findCatalogMedication, getNameKey } from '../catalogs/index.js';
+import { findCatalogMedication, getNameKey, getStrengthKey } from '../catalogs/index.js';
 import { getLocalDate } from '../time/index.js';
 import { countMatches, groupBy, sortByCount, sortLiveRecords } from './aggregation.js';
 import { MIN_RATED_DOSE_COUNT } from './thresholds.js';
@@ -12,8 +12,7 @@ const getLatestDrugClass = (doses) =>
 /** Lists the distinct strengths in order of first use. "50mg" and "50 mg" are one strength. */
 function listStrengths(doses) {
 	const strengths = doses.map(({ strength }) => strength?.trim()).filter(Boolean);
-	const groups = groupBy([...new Set(strengths)], (text) => getNameKey(text).replace(/ /g, ''));
-	return [...groups.values()].map(([strength]) => strength);
+	return [...groupBy(strengths, getStrengthKey).values()].map(([strength]) => strength);
 }
 
 /**

@@ -74,7 +74,7 @@ export function buildMaximalLog(fillerText) {
 		})),
 		buildAttack('2026-11-26T09:00:00Z', { endAt: null }),
 		buildRecord('earlySign', { at: '2026-11-26T08:15:00Z', signs: names }),
-		...['2026-09-12', '2026-10-10', '2026-11-25'].map((startDate) =>
+		...['2026-09-14', '2026-10-10', '2026-11-25'].map((startDate) =>
 			buildRecord('cycleEntry', { startDate, endDate: addDays(startDate, 4) }),
 		),
 		...names.map((name, index) =>

@@ -46,7 +46,7 @@ async function loadSummarySource(reader, { now, endMonth: chosenEndMonth, profil
 			endMonth,
 			displayName: options.printedName,
 			includeNotes: options.includeNotes,
-			includeCycle: options.includeCycle && profile.cycleTracking,
+			includeCycle: options.includeCycle && profile.cycleTracking === true,
 			locale: locale.languageTag,
 			firstWeekday: locale.firstWeekday,
 			paperSize: options.paperSize,

@@ -65,6 +65,31 @@ describe('buildSummaryViewModel', () => {
 		]);
 	});
 
+	it('marks an average only if it counts days from an unended attack', () => {
+		const formatAverages = (startAt, options) => {
+			const records = [
+				buildAttack('2025-12-01T09:00:00Z'),
+				buildAttack('2026-01-05T09:00:00Z'),
+				buildAttack(startAt, { endAt: null }),
+			];
+			const [{ value, comparisonText }] = buildViewModel(records, options).figures;
+			return `${value} | ${comparisonText}`;
+		};
+		assert.equal(formatAverages('2025-12-30T09:00:00Z'), '30.0* | 1 previous month: 3.0*');
+		assert.equal(
+			formatAverages('2026-03-08T09:00:00Z', { now: '2026-03-10T12:00:00Z' }),
+			'1.0 | 1 previous month: 1.0',
+		);
+	});
+
+	it('says when cycle alignment covers fewer attacks than the page', () => {
+		const { cycle } = buildViewModel([
+			...['2026-01-05', '2026-02-07', '2026-02-20'].map((date) => buildAttack(`${date}T09:00:00Z`)),
+			...['2026-02-06', '2026-03-06'].map((startDate) => buildRecord('cycleEntry', { startDate })),
+		]);
+		assert.match(cycle.text, /^1 of 2 attacks in logged cycles \(50%\)/);
+	});
+
 	it('gives four classes a row each and lists the totals of further ones', () => {
 		const doses = ['Sumatriptan', 'Naproxen', 'Ubrogepant', 'Tramadol', 'Ergotamine'].map(
 			(name, index) => buildDailyDoses('2026-01', 5 - index, { name }),
@@ -125,21 +150,19 @@ describe('buildSummaryViewModel', () => {
 		);
 	});
 
-	it('holds no cycle data by default, no excluded note, and never a private note', () => {
+	it('holds cycle data and notes unless they are excluded, and never a private note', () => {
 		const records = [
 			buildAttack('2026-01-10T09:00:00Z', { helpedNote: 'Cold pack', note: 'Confidential' }),
 			...['2026-01-09', '2026-02-06'].map((startDate) => buildRecord('cycleEntry', { startDate })),
 		];
 		const serializeViewModel = (options) => JSON.stringify(buildViewModel(records, options));
 		assert.doesNotMatch(
-			serializeViewModel({ includeNotes: false }),
+			serializeViewModel({ includeNotes: false, includeCycle: false }),
 			/Cold pack|\bperiod|"isPeriodDay":true/i,
 		);
-		assert.match(
-			serializeViewModel({ includeCycle: true }),
-			/1 of 1 attack \(100%\).*"isPeriodDay":true.*Cold pack/,
-		);
-		assert.doesNotMatch(serializeViewModel({ includeCycle: true }), /Confidential/);
+		assert.match(serializeViewModel(), /1 of 1 attack \(100%\).*"isPeriodDay":true.*Cold pack/);
+		assert.doesNotMatch(serializeViewModel(), /Confidential/);
+		assert.equal(buildViewModel(records.slice(0, 1)).cycle, null);
 	});
 
 	it('follows the locale and the first weekday, in the Gregorian calendar', () => {

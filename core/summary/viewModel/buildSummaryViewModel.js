@@ -41,7 +41,7 @@ export function buildSummaryViewModel(
 		now,
 		endMonth = getDefaultEndMonth(trackingLog, { now }),
 		displayName,
-		includeCycle = false,
+		includeCycle = Boolean(trackingLog.cycleEntries?.some(({ deleted }) => !deleted)),
 		includeNotes = true,
 		locale = 'en-GB',
 		firstWeekday = 1,

@@ -5,7 +5,7 @@ const MIN_MODERATE_PAIN = 4;
 const MIN_SEVERE_PAIN = 7;
 
 const SHADE_LABELS = {
-	mild: 'peak pain 0–3',
+	mild: 'attack, peak pain 0–3',
 	moderate: '4–6',
 	severe: '7–10',
 	unrated: 'pain not rated',

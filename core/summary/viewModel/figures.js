@@ -1,11 +1,17 @@
 import { SUMMARY_MONTH_COUNT } from '../summaryRange.js';
 import { formatCount, formatDecimal, formatRoundedDuration, NO_VALUE } from './formatting.js';
+import { getUnendedMark } from './unendedDays.js';
 
 const PREVIOUS_RANGE_LABEL = `previous ${SUMMARY_MONTH_COUNT} months`;
 
 function getPreviousAverageLabel({ averagedMonthCount }) {
 	const isPartial = averagedMonthCount > 0 && averagedMonthCount < SUMMARY_MONTH_COUNT;
 	return isPartial ? formatCount(averagedMonthCount, 'previous month') : PREVIOUS_RANGE_LABEL;
+}
+
+function formatAttackDays(average, { months }) {
+	const averagedDays = months.flatMap((month) => (month.countsTowardAverages ? month.days : []));
+	return formatDecimal(average) + getUnendedMark(averagedDays);
 }
 
 /**
@@ -28,7 +34,12 @@ export function buildFigures(statistics, previousStatistics) {
 		`${count < attackCount ? `${count} of ` : ''}${formatCount(attackCount, 'attack')}`;
 
 	return [
-		{ key: 'averageAttackDays', label: 'attack days a month', ...monthlyAverage },
+		{
+			key: 'averageAttackDays',
+			label: 'attack days a month',
+			formatValue: formatAttackDays,
+			...monthlyAverage,
+		},
 		{
 			key: 'averageAcuteMedicationDays',
 			label: 'acute medication days a month',
@@ -47,7 +58,7 @@ export function buildFigures(statistics, previousStatistics) {
 		},
 	].map(({ formatValue = formatDecimal, previousLabel = PREVIOUS_RANGE_LABEL, ...figure }) => {
 		const [value, previousValue] = [statistics, previousStatistics].map((source) =>
-			source[figure.key] === null ? null : formatValue(source[figure.key]),
+			source[figure.key] === null ? null : formatValue(source[figure.key], source),
 		);
 		return {
 			...figure,

@@ -42,6 +42,9 @@ export function formatCount(count, noun) {
 	return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Rounds half up, also where binary floating point gives 57.49999999999999 for 0.575 × 100. */
+const roundHalfUp = (value) => Math.round(Number(value.toFixed(8)));
+
 /**
  * Formats an average with one decimal, rounding half up.
  *
@@ -49,7 +52,7 @@ export function formatCount(count, noun) {
  * @returns {string}
  */
 export function formatDecimal(value) {
-	return (Math.round(value * 10) / 10).toFixed(1);
+	return (roundHalfUp(value * 10) / 10).toFixed(1);
 }
 
 /**
@@ -59,7 +62,7 @@ export function formatDecimal(value) {
  * @returns {string}
  */
 export function formatPercent(rate) {
-	return `${Math.round(rate * 100)}%`;
+	return `${roundHalfUp(rate * 100)}%`;
 }
 
 /**
@@ -72,7 +75,7 @@ export function formatRoundedDuration(durationMs) {
 	const minutes = Math.round(durationMs / MINUTE_MS);
 	if (minutes < 60) return `${minutes || '<1'}\u00a0min`;
 	const hours = durationMs / HOUR_MS;
-	return `${Number(hours.toFixed(hours < 10 ? 1 : 0))}\u00a0h`;
+	return `${hours < 10 ? Number(formatDecimal(hours)) : Math.round(hours)}\u00a0h`;
 }
 
 /**

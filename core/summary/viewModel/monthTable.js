@@ -1,13 +1,12 @@
 import { NOTICE_DAY_THRESHOLD, reachesNoticeThreshold } from '../../statistics/index.js';
 import { COLUMN_WIDTH } from '../pageLayout.js';
-import { formatCount, NO_VALUE } from './formatting.js';
+import { NO_VALUE } from './formatting.js';
 import { getDrugClassLabel } from './medications.js';
 import { estimateWidth, fitList } from './textFitting.js';
+import { describeUnendedDays, getUnendedMark } from './unendedDays.js';
 
 const MAX_CLASS_LINE_COUNT = 4;
 const OTHER_CLASSES_LABEL = 'Also, in total: ';
-
-const countUnendedDays = ({ days }) => days.filter((day) => day.isFromUnendedAttack).length;
 
 function getColumnNote({ isCurrent, isPartialFirstMonth }, { firstEntryDate }, formatters) {
 	if (isCurrent) return 'so far';
@@ -33,8 +32,7 @@ function buildRows(statistics) {
 		const totalValue = hasValue(total) ? getValue(total) : NO_VALUE;
 		return { key, label, variant, values: [...values, totalValue].map(String) };
 	};
-	const formatAttackDays = (source) =>
-		source.attackDayCount + (countUnendedDays(source) ? '*' : '');
+	const formatAttackDays = (source) => source.attackDayCount + getUnendedMark(source.days);
 	const buildClassRow = ({ key, drugClass }) =>
 		buildRow(
 			`class:${key}`,
@@ -65,12 +63,6 @@ function describeThreshold({ months }, formatters) {
 	return `Acute medication was taken on ${NOTICE_DAY_THRESHOLD} or more days in ${monthsText}.`;
 }
 
-function describeUnendedDays(statistics) {
-	const dayCount = countUnendedDays(statistics);
-	if (dayCount === 0) return null;
-	return `* Includes ${formatCount(dayCount, 'day')} from an attack that has not been ended.`;
-}
-
 /**
  * Builds the table of day counts by month. A month without entries reads "no entries", not zero.
  *
@@ -85,7 +77,7 @@ export function buildMonthTable(statistics, formatters) {
 		shortLabel: formatters.formatShortMonth(month.month),
 		note: getColumnNote(month, statistics, formatters),
 	}));
-	const remarks = [describeThreshold(statistics, formatters), describeUnendedDays(statistics)];
+	const remarks = [describeThreshold(statistics, formatters), describeUnendedDays(statistics.days)];
 	return {
 		title: 'Month by month',
 		columns: [...monthColumns, { key: 'total', label: 'Total', note: null }],

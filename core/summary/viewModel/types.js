@@ -5,7 +5,7 @@
  * @property {string} now
  * @property {string} [endMonth] - Defaults to `getDefaultEndMonth`.
  * @property {string | null} [displayName] - Without it the page has no name.
- * @property {boolean} [includeCycle] - Defaults to false.
+ * @property {boolean} [includeCycle] - Defaults to whether the log has a period.
  * @property {boolean} [includeNotes] - The "what helped" notes. Defaults to true.
  * @property {string} [locale] - The BCP 47 tag for dates. Defaults to `en-GB`.
  * @property {number} [firstWeekday] - 0 is Sunday. Defaults to 1.

@@ -47,7 +47,6 @@ export default function SummaryOptionsSheet({ options, onClose }) {
 				label={t('options.printedName')}
 				hint={t('options.printedNameHint')}
 				autoCapitalize="words"
-
 				autoCorrect={false}
 			/>
 			<ListGroup title={t('options.include')}>
