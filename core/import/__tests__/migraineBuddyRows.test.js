@@ -95,6 +95,21 @@ describe('parseImportText with Migraine Buddy rows', () => {
 		);
 	});
 
+	for (const [entry, ...expected] of [
+		['1x Emgality Subcutaneous', 'cgrp_antibody', false],
+		['1x Erenumab-aooe 140mg/ml', 'cgrp_antibody', false],
+		['1x Candesartan cilexetil 8mg Oral', 'angiotensin_receptor_blocker', false],
+		['1x Trokendi XR Capsule', 'antiseizure', false],
+		['1x Sumatriptan succinate Nasal Spray', 'triptan', true],
+		['1x Rimegepant sulfate 75mg Oral', 'gepant', true],
+		['1x Ibuprofen codeine tablets', null, true],
+	]) {
+		it(`finds the class and use of "${entry}"`, () => {
+			const [dose] = parseRows([{ 'Helpful Medication': entry }]).trackingLog.medicationDoses;
+			assert.deepEqual([dose.drugClass, dose.isAcute], expected);
+		});
+	}
+
 	for (const [lasted, expectedEndAt] of [
 		['57h 27m', '2025-03-24T03:32:00.000+01:00'],
 		['1d 02h 15m', '2025-03-22T20:20:00.000+01:00'],

@@ -1,13 +1,29 @@
 import { findCatalogMedication } from '../../catalogs/index.js';
+import { MAX_NAME_LENGTH } from '../../schemas/index.js';
 
 const QUANTITY_PATTERN = /^(\d+(?:[.,/]\d+)?) ?[x×] /i;
 const STRENGTH_PATTERN =
 	/ \(?(\d[\d.,/-]{0,20}) ?((?:mg|mcg|[µμu]g|g|ml|iu|units?)(?:\/[\d.,]{0,8} ?(?:mg|mcg|ml|g)){0,3})\)?(?= |$)/i;
 /** The default route, which tells nothing that a dose record lacks. */
 const ORAL_SUFFIX_PATTERN = / oral(?: tablet| capsule)?$/i;
-/** Salts and dosage forms do not change a medication's class. */
-const QUALIFIER_PATTERN =
-	/ (?:sodium|potassium|succinate|benzoate|hydrochloride|hydrobromide|hcl|mesylate|malate|maleate|tartrate|odt|mlt|zmt|er|xr|nasal|spray|injection|tablets?)\b/gi;
+/** Salts, routes, dosage forms and the suffixes of biologics do not change a medication's class. */
+const QUALIFIERS = [
+	'sodium|potassium|succinate|benzoate|(?:di)?hydrochloride|hydrobromide|hcl|hbr|mesylate|malate',
+	'maleate|tartrate|sul(?:f|ph)ate|phosphate|tromethamine|cilexetil|lysine',
+	'oral|(?:intra)?nasal|subcutaneous|intramuscular|intravenous|sublingual|buccal|rectal',
+	'(?:tablet|capsule|caplet|wafer)s?|spray|injection|(?:auto-?)?injector|pen|suppository|solution',
+	'powder|odt|mlt|zmt|er|xr|xl|sr|la|extended[ -]release|(?:extra|regular) strength',
+	'aooe|vfrm|gnlm|jjmr',
+];
+const QUALIFIER_PATTERN = new RegExp(`[ -](?:${QUALIFIERS.join('|')})$`, 'i');
+
+/** Qualifiers are removed one at a time, because a catalog name can end in one ("Trokendi XR"). */
+function findQualifiedMedication(name) {
+	const baseName = name.replace(QUALIFIER_PATTERN, '');
+	return (
+		findCatalogMedication(name) ?? (baseName === name ? null : findQualifiedMedication(baseName))
+	);
+}
 
 /**
  * Parses a medication entry such as `1x Naproxen sodium 550mg Oral`. A dose is acute unless the
@@ -24,8 +40,7 @@ export function parseMedication(entry) {
 	const strengthMatch = STRENGTH_PATTERN.exec(description);
 	const name = description.slice(0, strengthMatch?.index);
 	const hasRemainder = strengthMatch !== null && description !== name + strengthMatch[0];
-	const medication =
-		findCatalogMedication(name) ?? findCatalogMedication(name.replace(QUALIFIER_PATTERN, ''));
+	const medication = name.length <= MAX_NAME_LENGTH ? findQualifiedMedication(name) : null;
 
 	return {
 		fields: {
