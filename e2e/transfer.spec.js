@@ -14,23 +14,24 @@ async function countSyncedRecords(member) {
 	return records.filter((record) => !record.deleted).length;
 }
 
-function buildLogRecords() {
+function buildLogRecords(attackOptions) {
 	const records = buildAttackRecords({
-		startHoursAgo: 30,
-		endHoursAgo: 26,
+		startHoursAgo: 80,
+		endHoursAgo: 76,
 		levels: [5, 7],
 		symptoms: ['light_sensitivity'],
 		note: NOTE,
+		...attackOptions,
 	});
-	return [...records, buildDoseRecord(29, { attackId: records[0].id })];
+	return [...records, buildDoseRecord(79, { attackId: records[0].id })];
 }
 
-test('a JSON export has the account, and restores the same log in another account', async ({
+test('a JSON export has the account, and restores the same log, open attack included, in another account', async ({
 	openApp,
 }) => {
 	const member = await createMember({
 		profile: { displayName: 'Maya' },
-		records: buildLogRecords(),
+		records: buildLogRecords({ endHoursAgo: undefined }),
 	});
 	const exportPage = await openApp(member, { path: '/export' });
 	await expect(getCountRow(exportPage, 'Attacks: 1')).toBeVisible();
@@ -46,6 +47,7 @@ test('a JSON export has the account, and restores the same log in another accoun
 	const page = await openApp(newMember, { path: '/more' });
 	await getButton(page, 'Import').click();
 	await pickImportFile(page, text, fileName);
+	await getButton(page, 'Still going').click();
 	await getButton(page, 'Import 4 entries').click();
 	await expect(getCountRow(page, 'Added: 4')).toBeVisible();
 	await expect.poll(() => countSyncedRecords(newMember)).toBe(4);

@@ -80,7 +80,8 @@ export function planImport(
 	const keepsOngoingAttack = ongoingAttackIds.some(
 		(ongoingId) => !changedAttacks.some(({ id }) => id === ongoingId),
 	);
-	const endPrompts = listEndPrompts(changedAttacks, { records, keepsOngoingAttack, now });
+	const { source } = parsedImport;
+	const endPrompts = listEndPrompts(changedAttacks, { records, source, keepsOngoingAttack, now });
 	const answeredImport = applyEndAnswers(records, endPrompts, endAnswers);
 	return {
 		entries: answeredImport.records.map(createEntry),

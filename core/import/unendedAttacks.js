@@ -9,7 +9,7 @@ import { compareEventTimes } from '../time/index.js';
  * @property {object} attack
  * @property {object[]} painPoints - Oldest first.
  * @property {string} lastEventAt
- * @property {boolean} canContinue - Whether it would be the only attack in progress.
+ * @property {boolean} canContinue - It is from a JSON export and would be the only one in progress.
  *
  * @typedef {{ action: 'end', endAt: string } | { action: 'continue' | 'skip' }} EndAnswer
  */
@@ -49,11 +49,11 @@ export function createUnendedRow({ startAt }, rowFields) {
  * while another attack stays in progress on the device.
  *
  * @param {object[]} attacks - Those that the import would write.
- * @param {{ records: object[], keepsOngoingAttack: boolean, now: string }} context - `records` are
- *   all those of the file, with their `type`.
+ * @param {{ records: object[], source: string, keepsOngoingAttack: boolean, now: string }} context
+ *   `records` are all those of the file, with their `type`.
  * @returns {EndPrompt[]} Oldest first.
  */
-export function listEndPrompts(attacks, { records, keepsOngoingAttack, now }) {
+export function listEndPrompts(attacks, { records, source, keepsOngoingAttack, now }) {
 	const unendedAttacks = listUnendedAttacks(attacks);
 	const recordsByAttackId = groupBy(records, ({ attackId }) => attackId);
 
@@ -66,7 +66,8 @@ export function listEndPrompts(attacks, { records, keepsOngoingAttack, now }) {
 				.filter(({ type }) => type === 'painPoint')
 				.sort((first, second) => compareEventTimes(first.at, second.at)),
 			lastEventAt: eventTimes.sort(compareEventTimes).at(-1),
-			canContinue: !keepsOngoingAttack && attack === unendedAttacks.at(-1),
+			canContinue:
+				source === 'fernshade' && !keepsOngoingAttack && attack === unendedAttacks.at(-1),
 		};
 	});
 }

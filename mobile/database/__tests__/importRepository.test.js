@@ -143,7 +143,7 @@ describe('writeImport', () => {
 	it('skips an ongoing attack while another is in progress', async () => {
 		const { store, importFile, loadLog } = await createAccount();
 		await store.write((writer) => writer.create('attack', { startAt: NOW, status: 'in_progress' }));
-		const file = parseRows([{ ...ONGOING_ROW, 'Pain Level': '3' }]);
+		const file = parseExport(parseRows([{ ...ONGOING_ROW, 'Pain Level': '3' }]).trackingLog);
 		const endAnswers = { [file.trackingLog.attacks[0].id]: { action: 'continue' } };
 		const { result } = await importFile(file, { endAnswers });
 		expect(result.endPrompts).toMatchObject([{ canContinue: false }]);
