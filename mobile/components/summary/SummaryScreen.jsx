@@ -31,7 +31,6 @@ export default function SummaryScreen() {
 			title={t('more.summary')}
 			footer={query.data && <SummaryActions params={params} now={query.data.now} />}
 		>
-			<FirstDownloadGate />
 			<QueryBoundary query={query}>
 				{({ now, options, viewModel }) => (
 					<>
@@ -43,9 +42,11 @@ export default function SummaryScreen() {
 							/>
 							<SummaryOptionsRow options={options} />
 						</ListGroup>
-						{!viewModel.hasEntries && (
-							<Banner title={t('empty.title')} description={t('empty.description')} />
-						)}
+						<FirstDownloadGate>
+							{!viewModel.hasEntries && (
+								<Banner title={t('empty.title')} description={t('empty.description')} />
+							)}
+						</FirstDownloadGate>
 						<SummaryPreview viewModel={viewModel} />
 					</>
 				)}
