@@ -1,12 +1,11 @@
-import { findAttackEndIssue } from '@fernshade/core/schemas';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import DateTimeField from '@/components/ui/DateTimeField';
 import EmptyState from '@/components/ui/EmptyState';
 import Tag from '@/components/ui/Tag';
+import { useEndTimeField } from '@/hooks/useEndTimeField';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGetNow } from '@/hooks/useGetNow';
 import ImportLayout from './ImportLayout';
@@ -16,12 +15,9 @@ export default function ImportAttackEndStep({ step, progress, answerEndPrompt })
 	const { t } = useTranslation('transfer');
 	const { formatDate, formatTime } = useFormatters();
 	const getNow = useGetNow();
-	const [chosenEndAt, setChosenEndAt] = useState(null);
-
 	const { endPrompts } = step.report;
-	const { attack, painPoints, lastEventAt, canContinue } = endPrompts[step.promptIndex];
-	const endAt = chosenEndAt ?? lastEventAt;
-	const issue = findAttackEndIssue({ ...attack, endAt }, { now: getNow(), painPoints });
+	const { attack, canContinue, ...events } = endPrompts[step.promptIndex];
+	const { fieldProps, validateEndAt } = useEndTimeField({ attack, ...events, now: getNow() });
 	const isBusy = progress !== null;
 	const description = t('attackEnd.description', {
 		date: formatDate(attack.startAt, 'dayMonthYear'),
@@ -29,8 +25,8 @@ export default function ImportAttackEndStep({ step, progress, answerEndPrompt })
 	});
 
 	function confirmEnd() {
-		setChosenEndAt(endAt);
-		if (!issue) answerEndPrompt(attack.id, { action: 'end', endAt });
+		const endAt = validateEndAt();
+		if (endAt) answerEndPrompt(attack.id, { action: 'end', endAt });
 	}
 
 	const renderAlternative = (action) => (
@@ -65,13 +61,7 @@ export default function ImportAttackEndStep({ step, progress, answerEndPrompt })
 					/>
 				)}
 			</EmptyState>
-			<DateTimeField
-				label={t('attackEnd.label')}
-				hint={t('attackEnd.hint')}
-				value={endAt}
-				issue={chosenEndAt && issue}
-				onChange={setChosenEndAt}
-			/>
+			<DateTimeField {...fieldProps} />
 		</ImportLayout>
 	);
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { createTestServices } from '@/testing/createTestServices';
 import { advanceTime, openRoute, renderApp } from '@/testing/renderApp';
 
@@ -6,6 +7,8 @@ const DIARY_FILE = {
 	fileName: 'diary.csv',
 	text: '#,Started,Lasted,Pain Level\n1,4/05/22 6:55,02h 00m,6\n2,Total',
 };
+
+const TimePicker = ({ label, onChange }) => <TextInput aria-label={label} onChangeText={onChange} />;
 
 async function pressControl(name, role = 'button') {
 	fireEvent.press(screen.getByRole(role, { name }));
@@ -21,7 +24,7 @@ async function openScreen(path, routes) {
 	const { services, user } = await renderApp({
 		path,
 		routes,
-		services: createTestServices({ files }),
+		services: createTestServices({ files, TimePicker }),
 	});
 	return { files, sqlite: services.sqlite.databases.get(`${user.id}.db`) };
 }
@@ -51,7 +54,7 @@ describe('ImportScreen', () => {
 		});
 	});
 
-	it('asks when each unended attack ended, and refuses an invalid end', async () => {
+	it('asks when each unended attack ended, and invents no time', async () => {
 		const { files } = await openScreen('/import');
 		files.pickTextFile.mockResolvedValueOnce({
 			fileName: 'diary.csv',
@@ -61,7 +64,9 @@ describe('ImportScreen', () => {
 		expect(screen.getByText(/^It started on 4\sMay\s2022/)).toBeVisible();
 		await pressControl('It ended then');
 		expect(screen.getByText('Attack 1 of 2')).toBeVisible();
-		await pressControl(/^Use /);
+		expect(screen.getByText(/^Please choose a time/)).toBeVisible();
+		fireEvent.changeText(screen.getByLabelText('Ended, time'), '11:00');
+		expect(screen.getByText(/^Lasted 4\sh 5\smin/)).toBeVisible();
 		await pressControl('It ended then');
 
 		expect(screen.queryByText('Still going')).toBeNull();
