@@ -34,7 +34,14 @@ export function useEndTimeField({ attack, painPoints, lastEventAt, now }) {
 	}
 
 	return {
-		fieldProps: { label: t('fields.endAt'), hint, value: endAt, error, issue, onChange: setChosenEndAt },
+		fieldProps: {
+			label: t('fields.endAt'),
+			hint,
+			value: endAt,
+			error,
+			issue,
+			onChange: setChosenEndAt,
+		},
 		validateEndAt,
 	};
 }

@@ -8,7 +8,9 @@ const DIARY_FILE = {
 	text: '#,Started,Lasted,Pain Level\n1,4/05/22 6:55,02h 00m,6\n2,Total',
 };
 
-const TimePicker = ({ label, onChange }) => <TextInput aria-label={label} onChangeText={onChange} />;
+const TimePicker = ({ label, onChange }) => (
+	<TextInput aria-label={label} onChangeText={onChange} />
+);
 
 async function pressControl(name, role = 'button') {
 	fireEvent.press(screen.getByRole(role, { name }));
