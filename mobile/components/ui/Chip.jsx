@@ -23,7 +23,7 @@ export default function Chip({ label, icon, isSelected, ...props }) {
 			{leadingIcon && (
 				<Icon as={leadingIcon} tone={tone} size={14} strokeWidth={2.25} isFixedSize />
 			)}
-			<Text variant="secondary" tone={tone} weight="medium" className="shrink">
+			<Text variant="secondary" tone={tone} weight="medium" className="min-w-0 shrink">
 				{label}
 			</Text>
 		</Pressable>

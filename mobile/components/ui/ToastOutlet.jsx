@@ -22,7 +22,7 @@ function ToastCard({ toast: { message, isError, action }, onLayout }) {
 				<Text
 					variant="secondary"
 					tone={isError ? 'destructive' : 'default'}
-					className="flex-1 py-2"
+					className="max-w-full flex-1 py-2"
 				>
 					{message}
 				</Text>
