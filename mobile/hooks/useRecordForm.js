@@ -20,6 +20,7 @@ import { useTrackingWrite } from './useTrackingWrite';
  * @param {(values: object) => Promise<object | null>} [options.confirmValues] - May ask the member
  *   before the write. It resolves to the values to write, or to null to keep editing.
  * @param {(writer: object, values: object) => Promise<unknown>} options.write
+ * @param {(values: object) => string | undefined} [options.getUndoMessage] - Offers Undo for a write.
  * @returns {{ form: object, values: object, timeIssues: object, setValues: Function,
  *   submit: Function, close: Function }} `close` leaves without saving, after a deletion.
  */
@@ -29,6 +30,7 @@ export function useRecordForm({
 	findTimeIssues = () => ({}),
 	confirmValues = async (values) => values,
 	write,
+	getUndoMessage,
 }) {
 	const { t } = useTranslation('validation');
 	const getNow = useGetNow();
@@ -50,7 +52,10 @@ export function useRecordForm({
 		hideToast();
 		const confirmedValues = await confirmValues(validValues).catch(reportFailedWrite);
 		if (!confirmedValues) return false;
-		return (await writeTracking((writer) => write(writer, confirmedValues))).isSaved;
+		const { isSaved } = await writeTracking((writer) => write(writer, confirmedValues), {
+			undoMessage: getUndoMessage?.(confirmedValues),
+		});
+		return isSaved;
 	}
 
 	async function trySave() {
