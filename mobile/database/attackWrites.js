@@ -1,5 +1,6 @@
 // Write operations on attacks. `writer` is a `RecordWriter`.
 import { compareEventTimes, MINUTE_MS, shiftEventTime } from '@fernshade/core/time';
+import { reassignAttackDoses } from './attackDoseWrites';
 import { findOngoingAttack, FOLLOW_UP_KEY, loadAttackEvents } from './attackRepository';
 import { setValue } from './keyValueRepository';
 import { findRecord } from './recordRepository';
@@ -50,18 +51,20 @@ export async function createAttack(writer, { painLevel = null, ...fields }) {
 }
 
 /**
- * Changes an attack's fields. Its status follows `endAt`.
+ * Changes an attack's fields. Its status follows `endAt`, and its doses follow its window.
  *
  * @param {object} writer
  * @param {string} attackId
  * @param {object} changes
  * @returns {Promise<object>} The attack.
  */
-export function updateAttack(writer, attackId, changes) {
-	return writer.update(
+export async function updateAttack(writer, attackId, changes) {
+	const attack = await writer.update(
 		attackId,
 		'endAt' in changes ? { ...changes, status: getStatus(changes.endAt) } : changes,
 	);
+	if ('startAt' in changes || 'endAt' in changes) await reassignAttackDoses(writer, attack);
+	return attack;
 }
 
 /**

@@ -2,7 +2,7 @@
 import { getStrengthKey, hasSameName } from '@fernshade/core/catalogs';
 import { pickChangedFields } from '@/lib/collections';
 import { pickDrugFields } from './medicationRepository';
-import { getStoredRecords, listRecords } from './recordRepository';
+import { listRecords } from './recordRepository';
 
 const areCompatible = (first, second) => !first || !second || first === second;
 
@@ -47,15 +47,14 @@ export async function saveMedication(writer, { medication, fields, correction })
 
 	if (correction) {
 		const changes = { ...correction.changes, ...('name' in correction.changes && { name }) };
-		for (const dose of (await getStoredRecords(writer.transaction, correction.doseIds)).values()) {
-			if (!dose.deleted) await writer.update(dose.id, changes);
-		}
+		await writer.updateMany(new Map(correction.doseIds.map((id) => [id, changes])));
 	}
 	return writeEntry(writer, medication, { ...fields, name }, sameNameEntries);
 }
 
 /**
- * Adds a dose's medication to the list unless its name is there, so that it is offered next time.
+ * Adds a dose's medication to the list unless an entry has its name and use, so that it is offered
+ * next time.
  *
  * @param {object} writer
  * @param {object} dose
@@ -63,6 +62,8 @@ export async function saveMedication(writer, { medication, fields, correction })
  */
 export async function ensureMedicationListed(writer, dose) {
 	const medications = await listRecords(writer.transaction, 'medication');
-	if (!medications.some((medication) => hasSameName(medication, dose)))
-		await writer.create('medication', pickDrugFields(dose));
+	const isListed = medications.some(
+		(entry) => hasSameName(entry, dose) && entry.isAcute === dose.isAcute,
+	);
+	if (!isListed) await writer.create('medication', pickDrugFields(dose));
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS, toEpochMs } from '@fernshade/core/time';
 import { createSeededStore } from '@/testing/createSeededStore';
-import { buildAttack, buildDose } from '../../../core/testing/recordBuilders';
-import { endAttack } from '../attackWrites';
+import { buildAttack, buildDose, buildRecord } from '../../../core/testing/recordBuilders';
+import { endAttack, updateAttack } from '../attackWrites';
 import { listDosesOnDate, loadDoseEditor, loadRecentDoses } from '../doseRepository';
 import { dismissFollowUp, logDose, rateDose, saveDose, toggleAttackDose } from '../doseWrites';
 
@@ -32,6 +32,16 @@ describe('logDose', () => {
 		const doses = await listStored('medicationDose');
 		expect(doses).toMatchObject([{ attackId: attack.id }]);
 		expect(toEpochMs(doses[0].takenAt)).toBe(toEpochMs(attack.startAt) + 1);
+	});
+
+	it('lists the acute use of a drug that is listed only as a preventive', async () => {
+		const { store, listStored } = await createStore([
+			buildRecord('medication', { ...TRIPTAN, isAcute: false, endDate: '2026-01-01' }),
+		]);
+		await store.write(logTriptan);
+		expect((await listStored('medication')).filter(({ isAcute }) => isAcute)).toMatchObject([
+			TRIPTAN,
+		]);
 	});
 
 	it('is undone together with the list entry that it added', async () => {
@@ -81,6 +91,43 @@ describe('saveDose', () => {
 			{ attackId: attack.id, helped: 'no' },
 		]);
 		expect(await listStored('medication')).toEqual([]);
+	});
+});
+
+describe('reassignAttackDoses', () => {
+	async function listAttackIdsAfter({ store, listStored }, attack, changes) {
+		await store.write((writer) => updateAttack(writer, attack.id, changes));
+		return (await listStored('medicationDose')).map(({ attackId }) => attackId);
+	}
+
+	it('follows the start of an attack in progress in both directions', async () => {
+		const attack = buildOngoingAttack(NOW);
+		const doses = ['10:59', '11:40'].map((time) => buildDose(`2026-06-15T${time}:00Z`));
+		const context = await createStore([attack, ...doses]);
+		const startAt = '2026-06-15T11:00:00Z';
+		expect(await listAttackIdsAfter(context, attack, { startAt })).toEqual([null, attack.id]);
+		expect(await listAttackIdsAfter(context, attack, { startAt: NOW })).toEqual([null, null]);
+	});
+
+	it("keeps an ended attack's doses, and takes none from another attack", async () => {
+		const [attack, otherAttack] = ['08', '10'].map((hour) =>
+			buildAttack(`2026-06-10T${hour}:00:00Z`),
+		);
+		const context = await createStore([
+			attack,
+			otherAttack,
+			buildDose(attack.startAt, { attackId: attack.id }),
+			buildDose(otherAttack.startAt, { attackId: otherAttack.id }),
+			buildDose('2026-06-10T12:00:00Z'),
+			buildDose('2026-06-10T12:01:00Z'),
+		]);
+		const changes = { startAt: '2026-06-10T08:30:00Z', endAt: '2026-06-10T12:00:00Z' };
+		expect(await listAttackIdsAfter(context, attack, changes)).toEqual([
+			attack.id,
+			otherAttack.id,
+			attack.id,
+			null,
+		]);
 	});
 });
 
