@@ -50,11 +50,13 @@ export async function loadMedicationUse(reader, { selectedMonth, now }) {
 }
 
 /**
- * Hides the notice for 30 days, on every device of the member.
+ * Hides the notice for 30 days, on every device of the member. It is idempotent under repeated
+ * taps, so one undo shows the notice again.
  *
  * @param {object} writer
- * @returns {Promise<object>} The dismissal.
+ * @returns {Promise<void>}
  */
-export function dismissMedicationNotice(writer) {
-	return writer.create('noticeDismissal', { dismissedAt: writer.now });
+export async function dismissMedicationNotice(writer) {
+	const { hiddenUntil } = await loadMedicationNotice(writer.transaction, { now: writer.now });
+	if (hiddenUntil === null) await writer.create('noticeDismissal', { dismissedAt: writer.now });
 }

@@ -7,21 +7,27 @@ import {
 	dismissMedicationNotice,
 	loadMedicationNotice,
 } from '@/database/medicationNoticeRepository';
+import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
 import NoticeCard from './NoticeCard';
 
-function NoticeActions() {
+/** The notice on Home, while it is visible. */
+export default function MedicationNotice() {
 	const { t } = useTranslation('medications');
 	const writeTracking = useTrackingWrite();
-	return (
+	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
+	const query = useTrackingQuery(loadMedicationNotice);
+	if (query.isPending) return null;
+
+	function hideNotice() {
+		startTapGuard();
+		writeTracking(dismissMedicationNotice, { undoMessage: t('notice.hidden') });
+	}
+
+	const actions = (
 		<>
-			<Button
-				variant="link"
-				size="small"
-				label={t('notice.hide')}
-				onPress={() => writeTracking(dismissMedicationNotice, { undoMessage: t('notice.hidden') })}
-			/>
+			<Button variant="link" size="small" label={t('notice.hide')} onPress={hideNotice} />
 			<Button
 				variant="link"
 				size="small"
@@ -31,18 +37,12 @@ function NoticeActions() {
 			/>
 		</>
 	);
-}
-
-/** The notice on Home, while it is visible. */
-export default function MedicationNotice() {
-	const query = useTrackingQuery(loadMedicationNotice);
 	return (
-		!query.isPending && (
+		<>
 			<QueryBoundary query={query}>
-				{({ isVisible, months }) =>
-					isVisible && <NoticeCard months={months} footer={<NoticeActions />} />
-				}
+				{({ isVisible, months }) => isVisible && <NoticeCard months={months} footer={actions} />}
 			</QueryBoundary>
-		)
+			{tapGuard}
+		</>
 	);
 }

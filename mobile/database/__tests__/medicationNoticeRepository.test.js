@@ -24,12 +24,13 @@ describe('loadMedicationNotice', () => {
 		);
 	});
 
-	it('follows the latest dismissal and its undo', async () => {
+	it('follows the latest dismissal, and its undo after a repeated tap', async () => {
 		const expiredDismissal = buildRecord('noticeDismissal', {
 			dismissedAt: '2026-03-11T09:00:00Z',
 		});
 		const { store, load } = await createSeededStore([...tenDayMonths, expiredDismissal], NOW);
 		const { undo } = await store.write(dismissMedicationNotice);
+		await store.write(dismissMedicationNotice);
 		expect(await load(loadMedicationNotice)).toMatchObject({ isActive: true, isVisible: false });
 		await undo();
 		expect((await load(loadMedicationNotice)).isVisible).toBe(true);
