@@ -42,6 +42,14 @@ export async function listMedications(reader, { now }) {
 		.sort((first, second) => (getMedicationKey(first) < getMedicationKey(second) ? -1 : 1));
 }
 
+/** Orders medications by how many of `doses` share their key, most first. */
+function createUsageComparator(doses, getKey) {
+	const doseCounts = new Map();
+	for (const key of doses.map(getKey)) doseCounts.set(key, (doseCounts.get(key) ?? 0) + 1);
+	const getDoseCount = (medication) => doseCounts.get(getKey(medication)) ?? 0;
+	return (first, second) => getDoseCount(second) - getDoseCount(first);
+}
+
 /**
  * Loads the medications to choose from when logging a dose.
  *
@@ -58,22 +66,26 @@ export async function loadMedicationOptions(reader, { now, excludedAttackId }) {
 		orderBy: [desc(records.startMs)],
 		limit: RECENT_DOSE_COUNT,
 	});
-	const doseKeys = recentDoses
-		.filter(({ attackId }) => attackId !== excludedAttackId)
-		.map(getMedicationKey);
+	const countedDoses = recentDoses.filter(({ attackId }) => attackId !== excludedAttackId);
+	const compareByName = createUsageComparator(countedDoses, ({ name }) => getNameKey(name));
+	const compareByStrength = createUsageComparator(countedDoses, getMedicationKey);
 	const latestDoses = removeDuplicates(recentDoses, ({ name }) => name);
 
 	const currentMedications = medications.filter(({ isStopped }) => !isStopped);
 	const usualMedications = removeDuplicates(currentMedications, getMedicationKey)
 		.map((medication) => {
-			const [key, drugKey] = [getMedicationKey(medication), getDrugKey(medication.name)];
+			const drugKey = getDrugKey(medication.name);
 			return {
 				...pickDrugFields(medication),
-				doseCount: doseKeys.filter((doseKey) => doseKey === key).length,
 				lastTakenAt: latestDoses.find(({ name }) => getDrugKey(name) === drugKey)?.takenAt,
 			};
 		})
-		.sort((first, second) => second.isAcute - first.isAcute || second.doseCount - first.doseCount);
+		.sort(
+			(first, second) =>
+				second.isAcute - first.isAcute ||
+				compareByName(first, second) ||
+				compareByStrength(first, second),
+		);
 	const otherMedications = removeDuplicates([...medications, ...latestDoses], ({ name }) =>
 		getNameKey(name),
 	)

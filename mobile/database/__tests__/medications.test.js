@@ -36,6 +36,21 @@ describe('loadMedicationOptions', () => {
 		]);
 	});
 
+	it('keeps the most used name first when its strength changes, then orders its strengths', async () => {
+		const { load } = await createStore([
+			buildMedication('Aspirin'),
+			...['100 mg', '50 mg'].map((strength) => buildMedication('Sumatriptan', { strength })),
+			...buildDailyDoses('2026-04', 3, { strength: '25 mg' }),
+			...buildDailyDoses('2026-05', 1, { strength: '50 mg' }),
+			...buildDailyDoses('2026-05', 2, { name: 'Aspirin' }),
+		]);
+		expect((await load(loadMedicationOptions)).usualMedications).toMatchObject([
+			{ strength: '50 mg' },
+			{ strength: '100 mg' },
+			{ name: 'Aspirin' },
+		]);
+	});
+
 	it('reports the last dose of a drug under its brand name', async () => {
 		const dose = buildDose('2026-06-15T09:00:00Z', { name: 'Imitrex' });
 		const { load } = await createStore([
