@@ -69,7 +69,7 @@ function searchCatalogNames(queryKey) {
  *
  * @param {string} query - A trailing strength applies to every result. Empty lists common drugs.
  * @param {MedicationDraft[]} [knownMedications] - The member's own, in the order to show them.
- * @returns {(MedicationDraft & { isKnown: boolean })[]}
+ * @returns {MedicationDraft[]}
  */
 export function searchMedications(query, knownMedications = []) {
 	const { name: queryName, strength } = createMedicationDraft(query);
@@ -85,8 +85,7 @@ export function searchMedications(query, knownMedications = []) {
 		(_, index) =>
 			drugKeys.indexOf(drugKeys[index]) === index && !knownDrugKeys.includes(drugKeys[index]),
 	);
-	return [
-		...knownMatches.map((medication) => ({ ...medication, isKnown: true })),
-		...catalogMatches.map((name) => ({ ...createMedicationDraft(name), isKnown: false })),
-	].map((result) => (strength ? { ...result, strength } : result));
+	return [...knownMatches, ...catalogMatches.map(createMedicationDraft)].map((result) =>
+		strength ? { ...result, strength } : result,
+	);
 }

@@ -1,13 +1,12 @@
 import {
 	addIssue,
-	dateSchema,
 	FIELD_DEFAULTS,
 	findEventTimeIssue,
 	RECORD_FIELDS,
 } from '@fernshade/core/schemas';
-import { getLocalDate, setWallClock } from '@fernshade/core/time';
 import * as z from 'zod/mini';
 import { requiredUseSchema } from '@/components/medications/medicationForm';
+import { getNoonOfEarlierDate } from '@/lib/routeDate';
 
 export const doseFormSchema = z.object({
 	...RECORD_FIELDS.medicationDose,
@@ -17,12 +16,6 @@ export const doseFormSchema = z.object({
 	isAcute: requiredUseSchema,
 });
 
-function getDefaultTime({ attack, date, now }) {
-	if (attack?.endAt) return attack.startAt;
-	const isEarlierDate = dateSchema.safeParse(date).success && date < getLocalDate(now);
-	return isEarlierDate ? setWallClock(now, { date, time: '12:00' }) : now;
-}
-
 /**
  * Returns the values of a new dose: at the start of an ended attack, at noon of an earlier `date`,
  * or else now.
@@ -30,13 +23,13 @@ function getDefaultTime({ attack, date, now }) {
  * @param {{ attack: object | null, date?: string, now: string }} context
  * @returns {object}
  */
-export function getNewDoseValues(context) {
+export function getNewDoseValues({ attack, date, now }) {
 	return {
 		...FIELD_DEFAULTS.medicationDose,
 		name: '',
 		isAcute: null,
-		attackId: context.attack?.id ?? null,
-		takenAt: getDefaultTime(context),
+		attackId: attack?.id ?? null,
+		takenAt: attack?.endAt ? attack.startAt : (getNoonOfEarlierDate(date, now) ?? now),
 	};
 }
 
