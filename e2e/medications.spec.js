@@ -32,7 +32,7 @@ test('acceptance check 6: the notice is hidden for 30 days, after a restart and 
 		);
 	}
 	const buttonBox = await getButton(page, 'Log attack').boundingBox();
-	await getButton(page, 'Hide for 30 days').click();
+	await getButton(page, 'Hide for 30 days').dblclick();
 	for (const device of [page, secondPage]) await expect(getNotice(device)).toBeHidden();
 	expect(await getButton(page, 'Log attack').boundingBox()).toEqual(buttonBox);
 
@@ -188,13 +188,14 @@ test('My medications presets from the catalog, merges a brand into its generic, 
 	await expect(getText(page, 'The end date is before the start date.')).toBeVisible();
 	await getButton(page, 'Clear Stopped').click();
 	await getButton(page, 'Save').click();
-	await expect(getButton(page, 'Vydura Gepant · Since 12 Mar 2026')).toBeVisible();
+	await expect(getButton(page, 'Vydura Gepant · From 12 Mar 2026')).toBeVisible();
 
 	await getButton(page, /^Imitrex/).click();
 	await getButton(page, 'Use the name Sumatriptan').click();
 	await getButton(page, 'Close').click();
 	await expect(getText(page, 'Correct 3 past doses too?')).toBeVisible();
 	await getButton(page, 'Correct past doses').click();
+	await expect(getText(page, '3 past doses corrected')).toBeVisible();
 	await expect(getButton(page, /^(Imitrex|Sumatriptan)/)).toHaveText([/^Sumatriptan 50 mg/]);
 	await getButton(page, /^Sumatriptan/).click();
 	await getButton(page, 'Remove medication').click();

@@ -12,11 +12,12 @@ import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
 import { removeDuplicates } from '@/lib/collections';
 import { describeError } from '@/lib/describeError';
+import { hideToast } from '@/stores/toastStore';
 import { useDoseSheet } from './useDoseSheet';
 
 const MAX_USUAL_CHIP_COUNT = 3;
 
-/** Quick Log's medications: one tap logs a dose, and a second removes it. */
+/** Quick Log's medications: one tap logs a dose, and a second removes it, with Undo. */
 export default function DoseChips({ attack, doses }) {
 	const { t } = useTranslation('medications');
 	const { formatElapsed, formatMedication } = useFormatters();
@@ -31,6 +32,7 @@ export default function DoseChips({ attack, doses }) {
 		getMedicationKey,
 	);
 	const takenKeys = doses.map(getMedicationKey);
+	const isTaken = (medication) => takenKeys.includes(getMedicationKey(medication));
 	const hint =
 		earlierDose &&
 		t('dose.alreadyLogged', {
@@ -42,6 +44,14 @@ export default function DoseChips({ attack, doses }) {
 			? { label: t('dose.took') }
 			: { label: t('dose.more'), 'aria-label': t('dose.moreLabel') };
 
+	function toggleDose(medication) {
+		// The Undo of a removal would duplicate a dose that is logged again.
+		hideToast();
+		writeTracking((writer) => toggleAttackDose(writer, attack, medication), {
+			undoMessage: isTaken(medication) ? t('dose.deleted') : undefined,
+		});
+	}
+
 	return (
 		<Field hint={hint} error={error && describeError(error)}>
 			<ChipGroup label={t('medication')}>
@@ -49,8 +59,8 @@ export default function DoseChips({ attack, doses }) {
 					<Chip
 						key={getMedicationKey(medication)}
 						label={formatMedication(medication)}
-						isSelected={takenKeys.includes(getMedicationKey(medication))}
-						onPress={() => writeTracking((writer) => toggleAttackDose(writer, attack, medication))}
+						isSelected={isTaken(medication)}
+						onPress={() => toggleDose(medication)}
 					/>
 				))}
 				<Chip icon={Plus} onPress={openDoseSheet} {...triggerLabels} />

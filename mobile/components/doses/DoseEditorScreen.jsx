@@ -14,15 +14,17 @@ import { useRemoveRecord } from '@/hooks/useRemoveRecord';
 import { doseFormSchema, findDoseTimeIssue, getNewDoseValues } from './doseForm';
 import DoseMedicationField from './DoseMedicationField';
 import DoseTimeField from './DoseTimeField';
+import DoseTimeShortcuts from './DoseTimeShortcuts';
 import HelpedControl from './HelpedControl';
 
 /** Edits `dose`, or adds one: to `attack`, on `date`, or at any time. */
 export default function DoseEditorScreen({ dose, attack, date, now, ...medicationOptions }) {
 	const { t } = useTranslation('medications');
 	const confirmAndRemove = useRemoveRecord();
+	const defaultValues = dose ?? getNewDoseValues({ attack, date, now });
 	const { form, values, timeIssues, setValues, submit, close } = useRecordForm({
 		schema: doseFormSchema,
-		defaultValues: dose ?? getNewDoseValues({ attack, date, now }),
+		defaultValues,
 		findTimeIssues: ({ takenAt }, currentTime) => ({
 			takenAt: findDoseTimeIssue(takenAt, { dose, attack, now: currentTime }),
 		}),
@@ -56,6 +58,9 @@ export default function DoseEditorScreen({ dose, attack, date, now, ...medicatio
 				storedValue={dose?.takenAt}
 				issue={timeIssues.takenAt}
 			/>
+			{defaultValues.takenAt === now && (
+				<BoundField as={DoseTimeShortcuts} control={control} name="takenAt" now={now} />
+			)}
 			<BoundField
 				as={DoseMedicationField}
 				control={control}

@@ -8,6 +8,7 @@ import Chip from '@/components/ui/Chip';
 import ChipGroup from '@/components/ui/ChipGroup';
 import Sheet from '@/components/ui/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
 import { removeDuplicates } from '@/lib/collections';
 
 /** Chooses a dose's `medication` among the usual ones, or by search. */
@@ -21,6 +22,7 @@ export default function DoseMedicationField({
 	const { t } = useTranslation('medications');
 	const { formatMedication } = useFormatters();
 	const [isSearching, setIsSearching] = useState(false);
+	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
 	const [initialMedication] = useState(medication);
 	const options = removeDuplicates(
 		[...usualMedications, initialMedication, medication].filter(({ name }) => name !== ''),
@@ -35,8 +37,13 @@ export default function DoseMedicationField({
 		);
 	}
 
+	function setSheetOpen(shouldOpen) {
+		startTapGuard();
+		setIsSearching(shouldOpen);
+	}
+
 	function selectSearchResult(result) {
-		setIsSearching(false);
+		setSheetOpen(false);
 		onSelect(result);
 	}
 
@@ -51,9 +58,9 @@ export default function DoseMedicationField({
 					onPress={() => onSelect(option)}
 				/>
 			))}
-			<Chip icon={Search} label={t('search.label')} onPress={() => setIsSearching(true)} />
+			<Chip icon={Search} label={t('search.label')} onPress={() => setSheetOpen(true)} />
 			{isSearching && (
-				<Sheet title={t('medication')} onClose={() => setIsSearching(false)}>
+				<Sheet title={t('medication')} onClose={() => setSheetOpen(false)}>
 					<MedicationSearch
 						usualMedications={usualMedications}
 						otherMedications={otherMedications}
@@ -61,6 +68,7 @@ export default function DoseMedicationField({
 					/>
 				</Sheet>
 			)}
+			{tapGuard}
 		</ChipGroup>
 	);
 }

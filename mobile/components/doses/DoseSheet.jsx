@@ -11,13 +11,13 @@ import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useLogDose } from './useLogDose';
 
 /** Logs a dose with one tap on a medication, then closes. */
-export default function DoseSheet({ onSelect, onClose }) {
+export default function DoseSheet({ startTapGuard, onClose }) {
 	const { t } = useTranslation('medications');
 	const query = useTrackingQuery(loadMedicationOptions);
-	const logDose = useLogDose();
+	const logDose = useLogDose(startTapGuard);
 
 	async function handleSelect(medication) {
-		onSelect();
+		startTapGuard();
 		Keyboard.dismiss();
 		if (await logDose(medication)) onClose();
 	}

@@ -10,9 +10,10 @@ import { showToast } from '@/stores/toastStore';
  * Returns a function that logs a dose now, with Undo. It first asks how the member takes a
  * medication whose `isAcute` is null.
  *
+ * @param {() => void} onDialogClose - Called when that question is answered or cancelled.
  * @returns {(medication: object) => Promise<boolean>} Resolves to whether the dose is in the log.
  */
-export function useLogDose() {
+export function useLogDose(onDialogClose) {
 	const { t } = useTranslation('medications');
 	const { formatMedication } = useFormatters();
 	const writeTracking = useTrackingWrite();
@@ -22,11 +23,11 @@ export function useLogDose() {
 			title: t('use.questionTitle', { name }),
 			description: t('use.questionDescription'),
 			actions: [true, false].map((value) => ({ value, label: t(`use.${getUseKey(value)}Answer`) })),
-		});
+		}).finally(onDialogClose);
 
 	return async (medication) => {
 		const name = formatMedication(medication);
-		const isAcute = medication.isAcute ?? (await askIsAcute(name));
+		const isAcute = medication.isAcute ?? (await askIsAcute(medication.name));
 		if (isAcute === null) return false;
 
 		const { isSaved, result } = await writeTracking(

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import RateRow from '@/components/patterns/RateRow';
 import Card from '@/components/ui/Card';
-import Text from '@/components/ui/Text';
 
 /** Shows `rows`, each `{ key, label, dayCount, detail }`, as shares of a month's `totalDayCount`. */
 export default function DaySplitCard({ title, rows, totalDayCount }) {
 	const { t } = useTranslation('medications');
-	const hasOverlap = rows.reduce((sum, { dayCount }) => sum + dayCount, 0) > totalDayCount;
 	return (
 		<Card title={title}>
 			{rows.map(({ key, label, dayCount, detail }) => (
@@ -18,11 +16,6 @@ export default function DaySplitCard({ title, rows, totalDayCount }) {
 					detail={detail}
 				/>
 			))}
-			{hasOverlap && (
-				<Text variant="caption" tone="muted">
-					{t('detail.overlap')}
-				</Text>
-			)}
 		</Card>
 	);
 }

@@ -1,22 +1,42 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Chip from '@/components/ui/Chip';
-import ChipGroup from '@/components/ui/ChipGroup';
+import { Keyboard, View } from 'react-native';
 import Field from '@/components/ui/Field';
+import ListGroup from '@/components/ui/ListGroup';
 import PickerButton from '@/components/ui/PickerButton';
+import RadioRow from '@/components/ui/RadioRow';
 import Sheet from '@/components/ui/Sheet';
-import { describeDrugClass, DRUG_CLASSES } from './medicationLabels';
+import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
+import { describeDrugClass, DRUG_CLASSES, getExampleName } from './medicationLabels';
 
 export default function DrugClassField({ value, onChange }) {
 	const { t } = useTranslation('medications');
 	const [isOpen, setIsOpen] = useState(false);
+	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
 	const label = t('drugClass.label');
 
+	function setSheetOpen(shouldOpen) {
+		Keyboard.dismiss();
+		startTapGuard();
+		setIsOpen(shouldOpen);
+	}
+
 	function selectClass(drugClass) {
-		setIsOpen(false);
+		setSheetOpen(false);
 		onChange(drugClass);
 	}
+
+	const renderOption = (drugClass) => (
+		<RadioRow
+			key={String(drugClass)}
+			title={describeDrugClass(drugClass)}
+			titleWeight="medium"
+			description={drugClass && t('drugClass.example', { name: getExampleName(drugClass) })}
+			isSelected={drugClass === value}
+			onPress={() => selectClass(drugClass)}
+		/>
+	);
 
 	return (
 		<Field label={label}>
@@ -25,23 +45,16 @@ export default function DrugClassField({ value, onChange }) {
 				label={describeDrugClass(value)}
 				trailingIcon={ChevronDown}
 				className="justify-between"
-				onPress={() => setIsOpen(true)}
+				onPress={() => setSheetOpen(true)}
 			/>
 			{isOpen && (
-				<Sheet title={label} onClose={() => setIsOpen(false)}>
-					<ChipGroup role="radiogroup" aria-label={label}>
-						{[...DRUG_CLASSES, null].map((drugClass) => (
-							<Chip
-								key={String(drugClass)}
-								role="radio"
-								label={describeDrugClass(drugClass)}
-								isSelected={drugClass === value}
-								onPress={() => selectClass(drugClass)}
-							/>
-						))}
-					</ChipGroup>
+				<Sheet title={label} onClose={() => setSheetOpen(false)}>
+					<View role="radiogroup" aria-label={label}>
+						<ListGroup>{[null, ...DRUG_CLASSES].map(renderOption)}</ListGroup>
+					</View>
 				</Sheet>
 			)}
+			{tapGuard}
 		</Field>
 	);
 }

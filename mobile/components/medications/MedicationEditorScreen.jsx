@@ -27,6 +27,8 @@ export default function MedicationEditorScreen({ medication, otherEntries, unlis
 		defaultValues: medication ?? EMPTY_MEDICATION,
 		confirmValues: useDoseCorrection(medication),
 		write: saveMedication,
+		getUndoMessage: ({ correction }) =>
+			correction && t('correction.done', { count: correction.doseIds.length }),
 	});
 	const { control } = form;
 	const { setName, selectMedication, overridePreset } = useCatalogPresets(setValues, medication);

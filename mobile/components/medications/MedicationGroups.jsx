@@ -21,7 +21,7 @@ function MedicationRow({ medication }) {
 
 	function describeCourse() {
 		if (!startDate) return endDate && t('list.until', { endDate });
-		return t(endDate ? 'list.course' : 'list.since', { startDate, endDate });
+		return t(endDate ? 'list.course' : 'list.from', { startDate, endDate });
 	}
 
 	return (

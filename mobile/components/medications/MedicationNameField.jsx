@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import ListGroup from '@/components/ui/ListGroup';
+import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
 import MedicationNameInput from './MedicationNameInput';
 import MedicationOptionRow from './MedicationOptionRow';
 
@@ -20,6 +21,7 @@ export default function MedicationNameField({
 }) {
 	const { t } = useTranslation('medications');
 	const [settledName, setSettledName] = useState(value || null);
+	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
 	const typedMedication = { name: value };
 
 	const matches = value.trim()
@@ -36,6 +38,7 @@ export default function MedicationNameField({
 
 	function selectMedication(medication) {
 		Keyboard.dismiss();
+		startTapGuard();
 		setSettledName(medication.name);
 		onSelect(medication);
 	}
@@ -70,6 +73,7 @@ export default function MedicationNameField({
 					))}
 				</ListGroup>
 			)}
+			{tapGuard}
 		</View>
 	);
 }

@@ -1,4 +1,4 @@
-import { DRUG_CLASS_LABELS } from '@fernshade/core/catalogs';
+import { DRUG_CLASS_LABELS, MEDICATION_CATALOG } from '@fernshade/core/catalogs';
 import i18next from 'i18next';
 
 export const DRUG_CLASSES = Object.keys(DRUG_CLASS_LABELS);
@@ -14,6 +14,16 @@ export function describeDrugClass(drugClass) {
 	return DRUG_CLASSES.includes(drugClass)
 		? i18next.t(`catalog:drugClasses.${drugClass}`)
 		: drugClass;
+}
+
+/**
+ * Returns the name of the catalog's first medication of a class.
+ *
+ * @param {string} drugClass - One of `DRUG_CLASSES`.
+ * @returns {string}
+ */
+export function getExampleName(drugClass) {
+	return MEDICATION_CATALOG.find((entry) => entry.drugClass === drugClass).name;
 }
 
 /**

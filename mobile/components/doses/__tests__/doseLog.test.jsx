@@ -7,7 +7,7 @@ async function pressControl(name, role = 'button') {
 }
 
 describe('the dose log', () => {
-	it("logs a new member's first dose, corrects its use, and counts its day", async () => {
+	it("logs a new member's first dose, corrects its use and class, and undoes that", async () => {
 		await renderApp();
 		await pressControl('Took medication');
 		fireEvent.changeText(screen.getByLabelText('Find a medication'), 'nurt');
@@ -19,9 +19,13 @@ describe('the dose log', () => {
 		await openRoute('/medications');
 		await pressControl(/^Nurtec ODT/);
 		await pressControl('Acute', 'radio');
+		await pressControl(/^Class/);
+		await pressControl(/^Ditan/, 'radio');
 		await pressControl('Save');
 		await pressControl('Correct the past dose');
 		await pressControl(/1 day so far this month/);
-		expect(screen.getByLabelText(/^Gepant, 1\sday/)).toBeOnTheScreen();
+		expect(screen.getByLabelText(/^Ditan, 1\sday/)).toBeOnTheScreen();
+		await pressControl('Undo');
+		expect(screen.getByText('No recent acute doses logged')).toBeOnTheScreen();
 	});
 });
