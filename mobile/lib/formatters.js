@@ -23,6 +23,14 @@ const DATE_STYLES = {
 	monthYear: { month: 'long', year: 'numeric' },
 };
 
+/** A phone's `Intl` formats English in these regions by a calendar other than the Gregorian. */
+const NON_GREGORIAN_REGION_CODES = ['AF', 'IR', 'SA', 'TH'];
+
+function getLanguageTag(regionCode) {
+	if (NON_GREGORIAN_REGION_CODES.includes(regionCode)) return 'en-GB';
+	return regionCode ? `en-${regionCode}` : 'en';
+}
+
 /**
  * Creates the functions that turn stored values into text, by the device's regional conventions.
  * An event time is shown in its stored offset.
@@ -32,7 +40,7 @@ const DATE_STYLES = {
  * @returns {object} The formatters, with the fields of `locale` and its `languageTag`.
  */
 export function createFormatters(locale, t) {
-	const languageTag = locale.regionCode ? `en-${locale.regionCode}` : 'en';
+	const languageTag = getLanguageTag(locale.regionCode);
 	const dateFormats = {};
 
 	/** Formats a month, a date or the local date of an event time in one of `DATE_STYLES`. */

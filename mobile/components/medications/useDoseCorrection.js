@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useAccount } from '@/context/SessionContext';
 import { planDoseCorrection } from '@/database/medicationRepository';
 import { showDialog } from '@/stores/overlayStore';
@@ -27,7 +26,6 @@ export function useDoseCorrection(medication) {
 			isAcute: t(`correction.${getUseKey(fields.isAcute)}`, { count }),
 			drugClass: t('correction.drugClass', { drugClass: describeDrugClass(fields.drugClass) }),
 		};
-		Keyboard.dismiss();
 		return showDialog({
 			title: t('correction.title', { count }),
 			description: Object.keys(correction.changes)

@@ -10,6 +10,8 @@ export default function StackLayout({ animation = 'default', children }) {
 			headerShown: false,
 			animation: isMotionReduced ? 'none' : routeAnimation,
 			animationDuration: 200,
+			// From iOS 26 a swipe anywhere goes back, which would compete with dragging a slider.
+			fullScreenGestureEnabled: false,
 		};
 	};
 	return <Stack screenOptions={getScreenOptions}>{children}</Stack>;

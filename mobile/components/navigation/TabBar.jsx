@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
 
@@ -15,6 +15,9 @@ export const TAB_ICONS = {
 	community: MessagesSquare,
 	more: LayoutGrid,
 };
+
+// React Native maps `tab` to no iOS trait, so VoiceOver would announce plain text.
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 export default function TabBar({ state, navigation, bottomInset }) {
 	const { t } = useTranslation();
@@ -36,7 +39,7 @@ export default function TabBar({ state, navigation, bottomInset }) {
 				return (
 					<Pressable
 						key={route.key}
-						role="tab"
+						role={TAB_ROLE}
 						aria-selected={isSelected}
 						onPress={() => selectTab(route, isSelected)}
 						className="h-[60px] min-w-[16%] grow items-center justify-center gap-0.5 active:opacity-70"

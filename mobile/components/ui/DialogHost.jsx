@@ -1,6 +1,7 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlayStore } from '@/stores/overlayStore';
 import Button from './Button';
@@ -12,6 +13,9 @@ export default function DialogHost() {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const dialog = useOverlayStore((state) => state.dialog);
+	useEffect(() => {
+		if (dialog) Keyboard.dismiss();
+	}, [dialog]);
 	if (!dialog) return null;
 
 	const cancel = () => dialog.close(null);

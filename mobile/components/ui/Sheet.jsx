@@ -4,7 +4,7 @@ import { useEffect, useId, useState } from 'react';
 import {
 	Animated,
 	BackHandler,
-	KeyboardAvoidingView,
+	Keyboard,
 	Platform,
 	Pressable,
 	ScrollView,
@@ -39,37 +39,39 @@ function SheetPanel({ sheetId, title, onClose, footer, children }) {
 	}, [isTopmost, onClose]);
 
 	return (
-		<View className="absolute inset-0 overflow-hidden" aria-hidden={!isTopmost} inert={!isTopmost}>
-			<KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: '#00000099' }}>
-				<Pressable
-					aria-hidden
-					tabIndex={-1}
-					onPress={onClose}
-					style={{ flexGrow: 1, minHeight: insets.top + 16 }}
-				/>
-				<Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
-					<View
-						role="dialog"
-						aria-modal
-						aria-label={title}
-						onAccessibilityEscape={onClose}
-						className="shrink rounded-t-3xl border border-b-0 border-border bg-background pt-1"
-						style={{ paddingBottom: insets.bottom }}
+		<View
+			className="absolute inset-0 overflow-hidden bg-black/60"
+			aria-hidden={!isTopmost}
+			inert={!isTopmost}
+		>
+			<Pressable
+				aria-hidden
+				tabIndex={-1}
+				onPress={onClose}
+				style={{ flexGrow: 1, minHeight: insets.top + 16 }}
+			/>
+			<Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
+				<View
+					role="dialog"
+					aria-modal
+					aria-label={title}
+					onAccessibilityEscape={onClose}
+					className="shrink rounded-t-3xl border border-b-0 border-border bg-background pt-1"
+					style={{ paddingBottom: insets.bottom }}
+				>
+					<ScreenHeader kind="sheet" title={title} onClose={onClose} />
+					<ScrollView
+						tabIndex={0}
+						className="grow-0"
+						contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+						keyboardShouldPersistTaps="handled"
 					>
-						<ScreenHeader kind="sheet" title={title} onClose={onClose} />
-						<ScrollView
-							tabIndex={0}
-							className="grow-0"
-							contentContainerClassName="gap-4 px-4 pb-4 pt-1"
-							keyboardShouldPersistTaps="handled"
-						>
-							{children}
-						</ScrollView>
-						{isTopmost && <ToastOutlet />}
-						{footer && <View className="gap-2.5 px-4 pb-3 pt-1.5">{footer}</View>}
-					</View>
-				</Animated.View>
-			</KeyboardAvoidingView>
+						{children}
+					</ScrollView>
+					{isTopmost && <ToastOutlet />}
+					{footer && <View className="gap-2.5 px-4 pb-3 pt-1.5">{footer}</View>}
+				</View>
+			</Animated.View>
 		</View>
 	);
 }
@@ -80,6 +82,7 @@ function SheetPanel({ sheetId, title, onClose, footer, children }) {
  */
 export default function Sheet(props) {
 	const sheetId = useId();
+	useEffect(() => Keyboard.dismiss(), []);
 	return (
 		useIsFocused() && (
 			<Portal name={sheetId} hostName="sheets">

@@ -21,6 +21,13 @@ describe('formatDate', () => {
 		expect(british.formatDate('2026-05-25T23:30:00-11:00', 'dayMonthYear')).toBe('25 May 2026');
 		expect(american.formatDate('2026-05-25', 'dayMonthYear')).toBe('May 25, 2026');
 	});
+
+	it.each(['SA', 'TH'])(
+		'does not pass %s to Intl, which would change the calendar',
+		(regionCode) => {
+			expect(createFormatters({ regionCode }, i18next.t).languageTag).toBe('en-GB');
+		},
+	);
 });
 
 describe('formatElapsed', () => {

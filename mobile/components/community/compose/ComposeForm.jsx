@@ -133,6 +133,7 @@ export default function ComposeForm({ target, storedDraft }) {
 						: t('compose.hint')
 				}
 				multiline
+				scrollEnabled
 				// With large text the keyboard would scroll the author's name out of view.
 				autoFocus={!isStacked && !restriction}
 				readOnly={isBusy}
