@@ -4,7 +4,8 @@ import { exportPhoneBundles } from './exportPhoneBundles.js';
 
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|server|e2e|bench|(mobile|core)\/testing)\//;
 
-for (const { platform, byteCount, sources } of await exportPhoneBundles(['ios', 'android'])) {
+const bundles = await exportPhoneBundles(['ios', 'android'], { hasSourceMaps: true });
+for (const { platform, byteCount, sources } of bundles) {
 	assert.ok(
 		sources.includes('/mobile/index.js'),
 		`The ${platform} source map lacks /mobile/index.js`,
@@ -14,6 +15,6 @@ for (const { platform, byteCount, sources } of await exportPhoneBundles(['ios', 
 		[],
 	);
 	console.log(
-		`${platform}: ${sources.length} modules, ${(byteCount / 1e6).toFixed(2)} MB of bytecode`,
+		`${platform}: ${sources.length} modules, ${(byteCount / 1e6).toFixed(2)} MB of bytecode without debug information`,
 	);
 }

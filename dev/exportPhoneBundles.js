@@ -9,16 +9,17 @@ const readJson = async (filePath) => JSON.parse(await readFile(filePath, 'utf8')
  * Compiles the production entry to Hermes bytecode in a temporary directory.
  *
  * @param {('ios' | 'android')[]} platforms
- * @returns {Promise<{ platform: string, byteCount: number, sources: string[] }[]>} `sources` are the
- *   bundled files, as paths from the repository's root.
+ * @param {{ hasSourceMaps: boolean }} options - Without them the bytecode holds debug information.
+ * @returns {Promise<{ platform: string, byteCount: number, sources?: string[] }[]>} `sources` are the
+ *   files in the source map, as paths from the repository's root.
  */
-export async function exportPhoneBundles(platforms) {
+export async function exportPhoneBundles(platforms, { hasSourceMaps }) {
 	const outputDirectory = await mkdtemp(path.join(tmpdir(), 'fernshade-export-'));
 	try {
 		await runExpoExport(
 			[
 				...platforms.flatMap((platform) => ['--platform', platform]),
-				'--source-maps',
+				...(hasSourceMaps ? ['--source-maps'] : []),
 				'--output-dir',
 				outputDirectory,
 			],
@@ -31,7 +32,7 @@ export async function exportPhoneBundles(platforms) {
 		return await Promise.all(
 			platforms.map(async (platform) => {
 				const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
-				const { sources } = await readJson(`${bundlePath}.map`);
+				const { sources } = hasSourceMaps ? await readJson(`${bundlePath}.map`) : {};
 				return { platform, byteCount: (await stat(bundlePath)).size, sources };
 			}),
 		);
