@@ -1,20 +1,12 @@
-import { useState } from 'react';
 import { View } from 'react-native';
+import { useChartWidth } from './useChartWidth';
 
-/**
- * Measures its width for `children(width)`. `description` is the chart's text equivalent.
- * `renderControls(width)` is rendered outside the image, where screen readers can reach it.
- */
-export default function ChartFrame({ description, height, renderControls, children }) {
-	const [width, setWidth] = useState(0);
-	// A screen under another one reports no width; the chart keeps its last one.
-	const handleLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width);
+/** Measures its width for `children(width)`. `description` is the chart's text equivalent. */
+export default function ChartFrame({ description, height, children }) {
+	const [width, handleLayout] = useChartWidth();
 	return (
-		<View onLayout={handleLayout}>
-			<View accessible role="img" aria-label={description} style={{ height }}>
-				{width > 0 && children(width)}
-			</View>
-			{width > 0 && renderControls?.(width)}
+		<View accessible role="img" aria-label={description} style={{ height }} onLayout={handleLayout}>
+			{width > 0 && children(width)}
 		</View>
 	);
 }
