@@ -19,8 +19,8 @@ const MIN_TREND_SPAN_PASCALS = 600;
 const TIME_LABEL_AGE_MS = 2 * HOUR_MS;
 const CHANGE_ICONS = { down: ArrowDownRight, none: ArrowRight, up: ArrowUpRight };
 
-// Truncated, so that a fall just under the threshold never reads as 5 hPa.
-const toHectopascals = (pascals) => Math.trunc(pascals / 10) / 10;
+// Rounding would show a fall just under the threshold as 5 hPa.
+const truncateToHectopascals = (pascals) => Math.trunc(pascals / 10) / 10;
 
 /** Keeps a calm day from filling the chart's height. */
 function getTrendDomain(readings) {
@@ -43,7 +43,7 @@ function ChangeLine({ icon, tone, children }) {
 function DailyChange({ change24hPascals, hasDrop }) {
 	const { t } = useTranslation('pressure');
 	if (change24hPascals === null) return <ChangeLine tone="muted">{t('change.unknown')}</ChangeLine>;
-	const hectopascals = toHectopascals(change24hPascals);
+	const hectopascals = truncateToHectopascals(change24hPascals);
 	const direction = ['down', 'none', 'up'][Math.sign(hectopascals) + 1];
 	return (
 		<ChangeLine icon={CHANGE_ICONS[direction]} tone={hasDrop ? 'pain' : 'muted'}>
@@ -104,7 +104,7 @@ export default function PressureReading({
 			</Row>
 			{hasDrop && !isDailyChangeDrop && (
 				<ChangeLine icon={ArrowDownRight} tone="pain">
-					{t('drop.fromHigh', { hectopascals: toHectopascals(dropPascals) })}
+					{t('drop.fromHigh', { hectopascals: truncateToHectopascals(dropPascals) })}
 				</ChangeLine>
 			)}
 			<DailyChange change24hPascals={change24hPascals} hasDrop={isDailyChangeDrop} />

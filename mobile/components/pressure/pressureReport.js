@@ -1,7 +1,17 @@
 import { getLatestPressureDrop, PRESSURE_DROP_WINDOW_MS } from '@fernshade/core/statistics';
 import { compareEventTimes, HOUR_MS, toEpochMs } from '@fernshade/core/time';
 
-const getHourIndex = ({ observedAt }) => Math.floor(toEpochMs(observedAt) / HOUR_MS);
+const SAMPLING_INTERVAL_MS = 3 * HOUR_MS;
+
+/**
+ * Returns the start of the 3-hour sampling interval that contains an instant.
+ *
+ * @param {number} epochMs
+ * @returns {number}
+ */
+export function getIntervalStartMs(epochMs) {
+	return epochMs - (epochMs % SAMPLING_INTERVAL_MS);
+}
 
 /** Lists a report's readings within `windowMs` of its latest one, which is always the last. */
 function listReadings({ observedAt, pascals, readings }, windowMs) {
@@ -28,22 +38,26 @@ export function summarizeReport(report) {
 }
 
 /**
- * Chooses the readings for the member's log: the last of each hour, since some stations report far
- * more often, and the high that a drop is measured from, so that Patterns agrees with Home.
+ * Chooses the readings for the member's log: the first of each 3-hour interval, as the server keeps
+ * them, and both ends of a flagged drop, so that Patterns agrees with Home.
  *
  * @param {object} report
- * @param {{ isSameStation: boolean }} options - Of a new station only 24 hours are chosen: the member
- *   may have been elsewhere before.
+ * @param {{ isSameStation: boolean }} options - Of a new station only 24 hours are chosen, since the
+ *   member may have been elsewhere before, and its latest reading, from which the next backfill starts.
  * @returns {{ observedAt: string, pascals: number }[]} Oldest first.
  */
 export function selectReadingsToStore(report, { isSameStation }) {
 	const { readings: recentReadings, dropPascals } = summarizeReport(report);
-	const highReading = recentReadings.find(
-		({ pascals }) => pascals - report.pascals === dropPascals,
-	);
 	const readings = isSameStation ? listReadings(report, Infinity) : recentReadings;
-	const hourIndexes = readings.map(getHourIndex);
+	const requiredReadings = [
+		recentReadings.find(({ pascals }) => pascals - report.pascals === dropPascals),
+		(dropPascals !== null || !isSameStation) && readings.at(-1),
+	];
+	const intervalStarts = readings.map(({ observedAt }) =>
+		getIntervalStartMs(toEpochMs(observedAt)),
+	);
 	return readings.filter(
-		(reading, index) => reading === highReading || hourIndexes[index] !== hourIndexes[index + 1],
+		(reading, index) =>
+			intervalStarts[index] !== intervalStarts[index - 1] || requiredReadings.includes(reading),
 	);
 }

@@ -3,7 +3,8 @@ import { HOUR_MS, toEpochMs } from '@fernshade/core/time';
 import { fetchPressure } from '@/api/pressure';
 import { getValue, setValue } from '@/database/keyValueRepository';
 import { addMissingReadings, findLatestReading } from '@/database/pressureRepository';
-import { selectReadingsToStore, summarizeReport } from './pressureReport';
+import { getCheckpoint } from '@/database/syncRepository';
+import { getIntervalStartMs, selectReadingsToStore, summarizeReport } from './pressureReport';
 
 const STATE_KEY = 'pressure';
 const REQUEST_INTERVAL_MS = HOUR_MS;
@@ -39,6 +40,7 @@ async function savePosition(profileStore, { latitude, longitude }) {
 }
 
 async function requestReport({ apiClient, database, trackingStore }, position, requestedAtMs) {
+	const { hasCompletedFirstPull } = await database.read(getCheckpoint);
 	const latestReading = await database.read(findLatestReading);
 	const sinceMs = Math.min(
 		requestedAtMs - MIN_HISTORY_MS,
@@ -48,7 +50,8 @@ async function requestReport({ apiClient, database, trackingStore }, position, r
 	await saveState(database, { status: 'failed', requestedAtMs });
 	let report;
 	try {
-		const since = new Date(sinceMs).toISOString();
+		// Whole intervals, so that overlapping responses yield the same samples.
+		const since = new Date(getIntervalStartMs(sinceMs)).toISOString();
 		report = pressureReportSchema.parse(await fetchPressure(apiClient, { ...position, since }));
 	} catch (error) {
 		if (error.code !== 'no_coverage') throw error;
@@ -57,6 +60,8 @@ async function requestReport({ apiClient, database, trackingStore }, position, r
 
 	const summary = summarizeReport(report);
 	const state = await saveState(database, { status: 'available', requestedAtMs, summary });
+	// The account's latest reading may still be on the server; storing now would hide the gap after it.
+	if (!hasCompletedFirstPull) return state;
 	const isSameStation = latestReading?.stationId === report.stationId;
 	await addMissingReadings(
 		database,

@@ -1,12 +1,16 @@
 import { DAY_MS, HOUR_MS, toEventTime } from '@fernshade/core/time';
 import { listRecords } from '@/database/recordRepository';
+import { updateCheckpoint } from '@/database/syncRepository';
 import { syncQueue } from '@/database/tables';
 import { loadProfileStore } from '@/stores/profileStore';
 import { createTestStore } from '@/testing/createTestStore';
 import { refreshPressure } from '../refreshPressure';
 
-async function createFixture() {
+async function createFixture({ hasCompletedFirstPull = true } = {}) {
 	const { store: trackingStore, database, clock } = await createTestStore();
+	await database.transaction((transaction) =>
+		updateCheckpoint(transaction, { hasCompletedFirstPull }),
+	);
 	const apiClient = { get: jest.fn() };
 	const user = { locationEnabled: true, locationLat: null, locationLon: null };
 	const profileStore = await loadProfileStore({ database, apiClient, user });
@@ -114,20 +118,47 @@ describe('refreshPressure', () => {
 		expect(await listReadings()).toHaveLength(1 + 9);
 	});
 
-	it('measures a drop from the 24-hour high, which it stores beside one reading an hour', async () => {
+	it('measures a drop from the 24-hour high, and stores both of its ends', async () => {
 		const { refresh, setReport, listReadings } = await createFixture();
 		setReport('A', [
-			[25, 103_000],
+			[26, 103_000],
 			[24, 101_100],
 			[5.9, 101_400],
 			[5.5, 101_500],
 			[5.1, 101_300],
-			[0, 101_000],
+			[2, 101_200],
+			[1, 101_000],
 		]);
 		expect((await refresh()).summary.dropPascals).toBe(500);
 		expect((await listReadings()).map(({ pascals }) => pascals)).toEqual([
-			101_100, 101_500, 101_300, 101_000,
+			101_100, 101_400, 101_500, 101_200, 101_000,
 		]);
+	});
+
+	it('stores one reading per 3 hours, however often it asks', async () => {
+		const { refresh, apiClient, clock, listReadings } = await createFixture();
+		await refresh();
+		const startMs = clock.nowMs;
+		apiClient.get.mockImplementation(async (_url, { params: { since } }) => {
+			const readings = [];
+			for (let timeMs = Date.parse(since); timeMs <= clock.nowMs; timeMs += HOUR_MS / 2)
+				readings.push({ observedAt: new Date(timeMs).toISOString(), pascals: 101_500 });
+			return { stationId: 'A', ...readings.at(-1), change24hPascals: 0, readings };
+		});
+		for (let hourCount = 1; hourCount <= 7; hourCount += 1) {
+			clock.nowMs += HOUR_MS;
+			await refresh();
+		}
+		const getOffsetHours = ({ observedAt }) => (Date.parse(observedAt) - startMs) / HOUR_MS;
+		expect((await listReadings()).map(getOffsetHours)).toEqual([
+			-27, -24, -21, -18, -15, -12, -9, -6, -3, 0, 3, 6,
+		]);
+	});
+
+	it('shows the pressure but stores nothing until the log is downloaded', async () => {
+		const { refresh, listReadings } = await createFixture({ hasCompletedFirstPull: false });
+		expect(await refresh()).toMatchObject({ status: 'available', summary: { pascals: 101_500 } });
+		expect(await listReadings()).toEqual([]);
 	});
 
 	it('uses the previous position without a fix', async () => {
