@@ -107,6 +107,10 @@ test('turning tracking off hides the cycle, and keeps it unless the member delet
 	await openTab(page, 'More');
 	await expect(getButton(page, 'Settings')).toBeVisible();
 	await expect(getText(page, /cycle|period/i)).toHaveCount(0);
+	await getButton(page, 'Export').click();
+	await expect(getText(page, 'Other entries')).toBeVisible();
+	await expect(getText(page, /cycle|period/i)).toHaveCount(0);
+	await getButton(page, 'Back').click();
 
 	await getButton(page, 'Settings').click();
 	await trackingSwitch.click();

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useGetShownRecordType } from '@/components/cycle/useGetShownRecordType';
 import ListGroup from '@/components/ui/ListGroup';
 import ListRow from '@/components/ui/ListRow';
 import QueryBoundary from '@/components/ui/QueryBoundary';
@@ -25,9 +26,10 @@ const loadRejectedEntries = (reader) => listRejectedEntries(reader, MAX_ROW_COUN
 function RejectedRecordRow({ record, rejection }) {
 	const { t } = useTranslation('account');
 	const { formatDate } = useFormatters();
-	const typeName = t(`rejected.types.${record.type}`);
+	const type = useGetShownRecordType()(record.type);
+	const typeName = t(`rejected.types.${type}`);
 	const time = getRecordTime(record);
-	const route = record.deleted ? undefined : ROUTE_BUILDERS[record.type]?.(record);
+	const route = record.deleted ? undefined : ROUTE_BUILDERS[type]?.(record);
 	const detail = record.deleted ? t('rejected.deletion') : time && formatDate(time, 'dayMonthYear');
 	return (
 		<ListRow

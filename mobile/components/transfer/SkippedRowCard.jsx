@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useGetShownRecordType } from '@/components/cycle/useGetShownRecordType';
 import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -7,11 +8,12 @@ export default function SkippedRowCard({
 	row: { recordType, rowNumber, reason, startAt, ...details },
 }) {
 	const { t } = useTranslation('transfer');
+	const getShownRecordType = useGetShownRecordType();
 	const { formatDate } = useFormatters();
 
 	function formatLocation() {
 		if (!recordType) return t('skipped.row', { rowNumber });
-		const list = t(`recordTypes.${recordType}`);
+		const list = t(`recordTypes.${getShownRecordType(recordType)}`);
 		return rowNumber ? t('skipped.listRow', { list, rowNumber }) : list;
 	}
 
