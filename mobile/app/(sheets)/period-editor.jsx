@@ -16,7 +16,9 @@ export default function PeriodEditorRoute() {
 				title={t('editor.title')}
 				missingTexts={t('missing', { returnObjects: true })}
 			>
-				{(data) => <PeriodEditorScreen {...data} />}
+				{({ period, periods }) => (
+					<PeriodEditorScreen period={period} periods={query.data?.periods ?? periods} />
+				)}
 			</EditorLoader>
 		</CycleTrackingGate>
 	);

@@ -3,39 +3,28 @@ import { getMonth } from '@fernshade/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import LegendEntry from '@/components/charts/LegendEntry';
 import MonthCalendar from '@/components/ui/MonthCalendar';
-import Text from '@/components/ui/Text';
 import { loadStatistics } from '@/database/statisticsRepository';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { getCycleDay } from './cycleDay';
-
-function LegendItem({ label, children }) {
-	return (
-		<View className="max-w-full flex-row items-center gap-1.5">
-			{children}
-			<Text variant="secondary" tone="muted" className="shrink">
-				{label}
-			</Text>
-		</View>
-	);
-}
 
 function Legend({ hasUnendedPeriod }) {
 	const { t } = useTranslation('cycle');
 	return (
 		<View className="flex-1 flex-row flex-wrap gap-x-4 py-2">
-			<LegendItem label={t('legend.period')}>
+			<LegendEntry label={t('legend.period')}>
 				<View className="h-4 w-4 rounded-full bg-cycle" />
-			</LegendItem>
-			<LegendItem label={t('legend.attack')}>
+			</LegendEntry>
+			<LegendEntry label={t('legend.attack')}>
 				<View className="h-4 w-4 items-center justify-center rounded-full border-[1.5px] border-pain">
 					<View className="h-1 w-1 rounded-full bg-pain" />
 				</View>
-			</LegendItem>
+			</LegendEntry>
 			{hasUnendedPeriod && (
-				<LegendItem label={t('legend.unended')}>
+				<LegendEntry label={t('legend.unended')}>
 					<View className="h-4 w-4 rounded-full border-[1.5px] border-cycle" />
-				</LegendItem>
+				</LegendEntry>
 			)}
 		</View>
 	);

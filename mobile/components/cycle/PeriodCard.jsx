@@ -1,10 +1,10 @@
-import { CYCLE_COVERAGE_DAYS_AFTER } from '@fernshade/core/statistics';
 import { countDaysBetween } from '@fernshade/core/time';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
 import IconBadge from '@/components/ui/IconBadge';
 import ListRow from '@/components/ui/ListRow';
 import { useTheme } from '@/context/ThemeContext';
+import { getCycleLength } from './cycleDay';
 import { useFormatPeriod } from './useFormatPeriod';
 import { openPeriodEditor } from './usePeriodActions';
 
@@ -13,14 +13,12 @@ export default function PeriodCard({ period, nextPeriod }) {
 	const { isStacked } = useTheme();
 	const formatPeriod = useFormatPeriod();
 	const { startDate, endDate } = period;
-	const cycleDayCount = nextPeriod && countDaysBetween(startDate, nextPeriod.startDate);
+	const cycleDayCount = getCycleLength(period, nextPeriod);
 	const facts = [
 		endDate
 			? t('period.length', { count: countDaysBetween(startDate, endDate) + 1 })
 			: t('period.noEnd'),
-		// A longer interval is more likely a gap in logging than one cycle.
-		cycleDayCount <= CYCLE_COVERAGE_DAYS_AFTER &&
-			t('period.cycleLength', { dayCount: cycleDayCount }),
+		cycleDayCount !== null && t('period.cycleLength', { dayCount: cycleDayCount }),
 	];
 	return (
 		<ListRow

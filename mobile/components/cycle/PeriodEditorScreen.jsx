@@ -10,6 +10,7 @@ import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRemoveRecord } from '@/hooks/useRemoveRecord';
+import { pickChangedFields } from '@/lib/collections';
 import { useFormatPeriod } from './useFormatPeriod';
 
 const periodFormSchema = z.object(RECORD_FIELDS.cycleEntry);
@@ -25,7 +26,7 @@ export default function PeriodEditorScreen({ period, periods }) {
 			const issue = findPeriodIssue(editedPeriod, { periods, today: getLocalDate(now) });
 			return issue ? { [issue.field]: issue } : {};
 		},
-		write: (writer, dates) => writer.update(period.id, dates),
+		write: (writer, dates) => writer.update(period.id, pickChangedFields(dates, period)),
 	});
 
 	function renderDateField(name, props) {

@@ -1,5 +1,6 @@
-import { findOverlappingPeriod } from '@fernshade/core/schemas';
-import { addDays } from '@fernshade/core/time';
+import { findOverlappingPeriod, getLastPeriodDate } from '@fernshade/core/schemas';
+import { CYCLE_COVERAGE_DAYS_AFTER } from '@fernshade/core/statistics';
+import { addDays, countDaysBetween } from '@fernshade/core/time';
 
 // The limits of one-tap suggestions. The editor accepts a period of any length.
 const MAX_SUGGESTED_LENGTH_DAYS = 14;
@@ -33,4 +34,18 @@ export function getCycleDay(periods, date) {
 		canStart: !coveringPeriod && !isJustStarted,
 		isAwaitingEnd,
 	};
+}
+
+/**
+ * Counts the days from a period's start to the next one's.
+ *
+ * @param {object} period
+ * @param {object} [nextPeriod]
+ * @returns {number | null} Null for periods that overlap, as when two devices marked the same one,
+ *   and for an interval so long that it is more likely a gap in logging.
+ */
+export function getCycleLength(period, nextPeriod) {
+	if (!nextPeriod || nextPeriod.startDate <= getLastPeriodDate(period)) return null;
+	const dayCount = countDaysBetween(period.startDate, nextPeriod.startDate);
+	return dayCount <= CYCLE_COVERAGE_DAYS_AFTER ? dayCount : null;
 }

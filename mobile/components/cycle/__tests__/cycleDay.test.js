@@ -1,6 +1,6 @@
 import { findPeriodIssue } from '@fernshade/core/schemas';
 import { listDates } from '@fernshade/core/time';
-import { getCycleDay } from '../cycleDay';
+import { getCycleDay, getCycleLength } from '../cycleDay';
 
 const ENDED_PERIOD = { id: 'ended', startDate: '2026-04-10', endDate: '2026-04-14' };
 const UNENDED_PERIOD = { id: 'unended', startDate: '2026-04-20', endDate: null };
@@ -31,5 +31,18 @@ describe('getCycleDay', () => {
 				.map((period) => findPeriodIssue(period, { periods: PERIODS, today: '2026-05-10' }));
 		});
 		expect(new Set(issues)).toEqual(new Set([null]));
+	});
+});
+
+describe('getCycleLength', () => {
+	it.each([
+		['2026-03-01', null],
+		['2026-03-05', null],
+		['2026-03-29', 28],
+		['2026-04-15', 45],
+		['2026-04-16', null],
+	])('from 1–5 March to a start on %s is %p', (startDate, expectedDayCount) => {
+		const period = { startDate: '2026-03-01', endDate: '2026-03-05' };
+		expect(getCycleLength(period, { startDate })).toBe(expectedDayCount);
 	});
 });
