@@ -56,6 +56,7 @@ test('a sign is logged, refuses a future time, saves on close and resolves with 
 	await expect(getText(page, '25 May, 16:30 is in the future.')).toBeVisible();
 	await page.getByLabel('Noticed, time').fill('13:00');
 	await getButton(page, 'Save').click();
+	await expect(getText(page, 'Early sign logged')).toBeVisible();
 
 	await getButton(page, /^Stiff neck.*2.h.*Pending/).click();
 	await page.getByRole('checkbox', { name: 'Thirst' }).click();

@@ -43,6 +43,7 @@ export default function EarlySignScreen({ sign, date }) {
 			sign
 				? writer.update(sign.id, pickChangedFields(values, defaultValues))
 				: writer.create('earlySign', values),
+		getUndoMessage: () => (sign ? undefined : t('logged')),
 	});
 
 	async function handleDelete() {
