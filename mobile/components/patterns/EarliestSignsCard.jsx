@@ -1,11 +1,17 @@
 import { EARLY_SIGN_WINDOW_MS } from '@fernshade/core/statistics';
 import { formatPercent, formatRoundedDuration } from '@fernshade/core/summary';
-import { HOUR_MS } from '@fernshade/core/time';
+import { HOUR_MS, MINUTE_MS } from '@fernshade/core/time';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/hooks/useFormatters';
 import RateListCard from './RateListCard';
 
 const compareLeadTimes = (first, second) => (second.leadTimeMs ?? -1) - (first.leadTimeMs ?? -1);
+
+/** Lead times are estimates, so they have no decimals. */
+function formatLeadTime(leadTimeMs) {
+	const unitMs = leadTimeMs < HOUR_MS ? MINUTE_MS : HOUR_MS;
+	return formatRoundedDuration(Math.max(1, Math.round(leadTimeMs / unitMs)) * unitMs);
+}
 
 /** The most logged early signs, longest lead time first, with how often an attack followed each. */
 export default function EarliestSignsCard({ earlySigns }) {
@@ -21,7 +27,7 @@ export default function EarliestSignsCard({ earlySigns }) {
 			value:
 				leadTimeMs === null
 					? null
-					: t('earlySigns.leadTime', { duration: formatRoundedDuration(leadTimeMs) }),
+					: t('earlySigns.leadTime', { duration: formatLeadTime(leadTimeMs) }),
 			fraction: attackRate,
 			detail:
 				attackRate === null

@@ -1,6 +1,7 @@
 import { MIN_PATTERN_ATTACK_COUNT } from '@fernshade/core/statistics';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import FirstDownloadGate from '@/components/account/FirstDownloadGate';
 import Text from '@/components/ui/Text';
 import { useProfile } from '@/hooks/useProfile';
 import AttackDaysCard from './AttackDaysCard';
@@ -16,10 +17,15 @@ function PatternCards({ statistics }) {
 	const { t } = useTranslation('patterns');
 	const { cycleTracking } = useProfile();
 	if (statistics.attackCount < MIN_PATTERN_ATTACK_COUNT)
-		return <PatternsEmptyState statistics={statistics} />;
+		return (
+			<FirstDownloadGate>
+				<PatternsEmptyState statistics={statistics} />
+			</FirstDownloadGate>
+		);
 
 	return (
 		<>
+			<FirstDownloadGate />
 			<FigureTiles statistics={statistics} />
 			<AttackDaysCard statistics={statistics} />
 			<HelpedRatesCard medications={statistics.medications} />

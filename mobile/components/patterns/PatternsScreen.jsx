@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import FirstDownloadGate from '@/components/account/FirstDownloadGate';
 import Button from '@/components/ui/Button';
 import QueryBoundary from '@/components/ui/QueryBoundary';
 import Screen from '@/components/ui/Screen';
@@ -42,7 +41,6 @@ export default function PatternsScreen() {
 				value={monthCount}
 				onChange={setMonthCount}
 			/>
-			<FirstDownloadGate />
 			<QueryBoundary query={query}>
 				{(statistics) => <PatternCards statistics={statistics} />}
 			</QueryBoundary>

@@ -2,17 +2,17 @@ import { PRESSURE_DROP_PASCALS, PRESSURE_DROP_WINDOW_MS } from '@fernshade/core/
 import { HOUR_MS } from '@fernshade/core/time';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useLocationAccess } from '@/components/pressure/useLocationAccess';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
-import { useProfile } from '@/hooks/useProfile';
 import BaselineComparison from './BaselineComparison';
 import PressureOverlay from './PressureOverlay';
 import { toHectopascals } from './pressureSeries';
 
 export default function PressureAlignmentCard({ statistics: { days, pressureAlignment } }) {
 	const { t } = useTranslation('patterns');
-	const { locationEnabled } = useProfile();
+	const { isEnabled: isLocationEnabled } = useLocationAccess();
 
 	if (pressureAlignment === null) {
 		const settingsLink = (
@@ -24,9 +24,9 @@ export default function PressureAlignmentCard({ statistics: { days, pressureAlig
 			/>
 		);
 		return (
-			<Card title={t('pressure.title')} footer={!locationEnabled && settingsLink}>
+			<Card title={t('pressure.title')} footer={!isLocationEnabled && settingsLink}>
 				<Text variant="secondary" tone="muted">
-					{t(locationEnabled ? 'pressure.noReadings' : 'pressure.locationOff')}
+					{t(isLocationEnabled ? 'pressure.noReadings' : 'pressure.locationOff')}
 				</Text>
 			</Card>
 		);
