@@ -3,7 +3,7 @@ import { buildStationReadings } from '../../server/testing/pressure.js';
 import { callApi, createMember } from './api.js';
 
 /**
- * Stores a station's readings on the preview's server, by default at a place of its own.
+ * Stores a station's readings on the preview's server, by default at a random position.
  *
  * @param {Record<number, number>} pascalsByHoursAgo
  * @param {{ stationId?: string, latitude?: number, longitude?: number }} [fields]

@@ -53,7 +53,7 @@ export function parseMetarRow(row) {
 	if (!observedAt) return skipRow('observation_time is not YYYY-MM-DDThh:mm:ssZ', timeText);
 
 	const [latitude, longitude] = [row.latitude, row.longitude].map(parseDecimal);
-	// The marker -99.99 is out of range as a latitude; as a longitude it is a real place.
+	// The marker -99.99 is out of range as a latitude; as a longitude it is valid.
 	if (!(Math.abs(latitude) <= 90 && Math.abs(longitude) <= 180))
 		return skipRow('unknown position', `${row.latitude} ${row.longitude}`.trim());
 

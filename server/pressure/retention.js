@@ -22,7 +22,7 @@ export function getRetentionTimes(nowMs) {
 }
 
 /**
- * Thins readings to one per 3 hours after 48 hours, and deletes readings and silent stations after
+ * Thins readings to one per 3 hours after 48 hours, and deletes readings and inactive stations after
  * 13 months.
  *
  * @param {{ database: object, clock: { now: () => number } }} services
