@@ -22,7 +22,10 @@ const SLIDE_ANIMATION = { toValue: 0, duration: 160, useNativeDriver: Platform.O
 function SheetPanel({ sheetId, title, onClose, footer, children }) {
 	const insets = useSafeAreaInsets();
 	const { isMotionReduced } = useTheme();
-	const isTopmost = useOverlayStore((state) => state.sheetIds.at(-1) === sheetId);
+	// A sheet that is not registered yet is the newest; it must not be inert, or autoFocus would fail.
+	const isTopmost = useOverlayStore(
+		({ sheetIds }) => sheetIds.at(-1) === sheetId || !sheetIds.includes(sheetId),
+	);
 	const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
 
 	useEffect(() => registerSheet(sheetId), [sheetId]);
