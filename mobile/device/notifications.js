@@ -18,6 +18,7 @@ import COLORS from '@/constants/colors.json';
  * @property {{ id: string, name: string }} channel - Its entry in Android's settings. Android fixes
  *   a channel's sound at creation, so each value of `isSilent` needs its own channel.
  * @property {boolean} isSilent - No sound, vibration or banner, and the screen stays off.
+ * @property {number} [timeoutMs] - Android removes it this long after showing it. iOS cannot.
  */
 
 /** The drawable that `plugins/withNotificationIcon` adds. */
@@ -41,7 +42,7 @@ const SILENT_OPTIONS = {
 const isAuthorized = ({ authorizationStatus }) =>
 	authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-async function prepareNotification({ channel, isSilent, ...content }) {
+async function prepareNotification({ channel, isSilent, timeoutMs, ...content }) {
 	const options = isSilent ? SILENT_OPTIONS : AUDIBLE_OPTIONS;
 	await notifee.createChannel({ ...channel, ...options.channel, lights: false });
 	return {
@@ -54,6 +55,7 @@ async function prepareNotification({ channel, isSilent, ...content }) {
 			color: COLORS.light.primary,
 			pressAction: { id: 'default' },
 			showTimestamp: true,
+			timeoutAfter: timeoutMs,
 		},
 	};
 }

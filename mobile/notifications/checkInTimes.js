@@ -12,7 +12,11 @@ import {
 
 /** Android holds at most 50 triggers and iOS 64. One more may be due and not yet delivered. */
 const MAX_UPCOMING_COUNT = 48;
+const CONSECUTIVE_COUNT = 20;
 const HORIZON_DAY_COUNT = 56;
+
+/** How long an unanswered check-in stays in the Inbox and among the device's notifications. */
+export const CHECK_IN_TIMEOUT_MS = DAY_MS;
 
 function listOccurrences(schedules, date) {
 	const [year, month, day] = date.split('-').map(Number);
@@ -43,7 +47,8 @@ function isDayLogged({ attacks, attackFreeDays }, at) {
 
 /**
  * Lists the next check-ins, earliest first and each instant once. A day that has an attack or is
- * confirmed attack-free has none.
+ * confirmed attack-free has none. After `CONSECUTIVE_COUNT` of them only each day's last is listed,
+ * so that a device on which the app does not run has check-ins for weeks, whatever the schedule.
  *
  * @param {object} trackingLog - With the schedules and the entries since yesterday.
  * @param {{ now: string }} options
@@ -53,8 +58,11 @@ export function listUpcomingCheckIns(trackingLog, { now }) {
 	const today = getLocalDate(now);
 	const eventTimes = new Set();
 	for (const date of listDates(today, addDays(today, HORIZON_DAY_COUNT))) {
-		for (const { at } of listOccurrences(trackingLog.checkInSchedules, date)) {
-			if (compareEventTimes(at, now) > 0 && !isDayLogged(trackingLog, at)) eventTimes.add(at);
+		const dayTimes = listOccurrences(trackingLog.checkInSchedules, date)
+			.map(({ at }) => at)
+			.filter((at) => compareEventTimes(at, now) > 0 && !isDayLogged(trackingLog, at));
+		for (const at of dayTimes) {
+			if (eventTimes.size < CONSECUTIVE_COUNT || at === dayTimes.at(-1)) eventTimes.add(at);
 			if (eventTimes.size === MAX_UPCOMING_COUNT) return [...eventTimes];
 		}
 	}
@@ -76,7 +84,9 @@ export function findDueCheckIn(trackingLog, { now }) {
 		.flatMap((date) => listOccurrences(trackingLog.checkInSchedules, date))
 		.filter(({ at, schedule }) => {
 			const ageMs = compareEventTimes(now, at);
-			return ageMs >= 0 && ageMs < DAY_MS && compareEventTimes(at, schedule.updatedAt) >= 0;
+			return (
+				ageMs >= 0 && ageMs < CHECK_IN_TIMEOUT_MS && compareEventTimes(at, schedule.updatedAt) >= 0
+			);
 		})
 		.at(-1);
 	if (!occurrence) return null;

@@ -1,6 +1,7 @@
 // A lock screen shows these notifications, so they name no condition, medication or post.
 import { getLocalDate } from '@fernshade/core/time';
 import i18next from 'i18next';
+import { CHECK_IN_TIMEOUT_MS } from './checkInTimes';
 
 export const CHECK_IN_ID_PREFIX = 'check-in/';
 const REPLY_ID_PREFIX = 'reply/';
@@ -29,6 +30,7 @@ export function buildCheckInNotification(eventTime, { isSilent }) {
 		title: i18next.t('checkIns:notification.title'),
 		body: i18next.t('checkIns:notification.body'),
 		data: { checkInDate: getLocalDate(eventTime) },
+		timeoutMs: CHECK_IN_TIMEOUT_MS,
 		...getDeliveryOptions('checkIns', isSilent),
 	};
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, toEventTime } from '@fernshade/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toEventTime } from '@fernshade/core/time';
 import { AlarmType, AndroidImportance } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createNotifierFixture, waitUntilIdle } from '@/testing/createNotifierFixture';
@@ -58,11 +58,17 @@ describe('scheduleCheckIns', () => {
 		});
 	});
 
-	it('holds the earliest 48 triggers and adds only the missing ones later', async () => {
+	it('holds the next 20 triggers, then one a day up to 48, and adds only missing ones later', async () => {
 		const records = Array.from({ length: 12 }, (_, index) => buildSchedule(`${12 + index}:30`));
 		const { notifier } = await createNotifierFixture({ records });
 		expect(listTriggerTimes()).toHaveLength(48);
-		expect(listTriggerTimes().at(-1)).toBe('2026-06-18T23:30+02:00');
+		expect(listTriggerTimes().slice(18, 22)).toEqual([
+			'2026-06-16T18:30+02:00',
+			'2026-06-16T19:30+02:00',
+			'2026-06-16T23:30+02:00',
+			'2026-06-17T23:30+02:00',
+		]);
+		expect(listTriggerTimes().at(-1)).toBe('2026-07-13T23:30+02:00');
 
 		fakeNotifeeModule.createTriggerNotification.mockClear();
 		fireTriggers(2 * HOUR_MS);
@@ -174,6 +180,22 @@ describe('scheduleCheckIns', () => {
 		startNotifier(services, account);
 		await waitUntilIdle();
 		expect(fakeNotifeeModule.createTriggerNotification).toHaveBeenCalledTimes(48);
+	});
+
+	it('covers five weeks without a run, then clears the old check-ins and resumes at a start', async () => {
+		const records = [buildSchedule('13:00'), buildSchedule('20:00')];
+		const { services, account } = await createNotifierFixture({ records });
+		expect(listTriggers()[0].notification.android?.timeoutAfter).toBe(
+			Platform.select({ android: DAY_MS }),
+		);
+		const firedDates = new Set(fireTriggers(70 * DAY_MS).map((time) => time.slice(0, 10)));
+		expect(firedDates.size).toBe(38);
+
+		startNotifier(services, account);
+		await waitUntilIdle();
+		expect(notificationCenter.displayed.size).toBe(0);
+		expect(listTriggerTimes()).toHaveLength(48);
+		expect(listTriggerTimes()[0]).toBe('2026-08-24T13:00+02:00');
 	});
 
 	it('sets nothing until the permission is granted', async () => {
