@@ -3,6 +3,7 @@
 //   open        ({ openApp }) => { page, member }; resolves once the screen's content is shown
 //   mainAction  (page) => the locator of the control that must stay reachable
 //   openInMode  ({ openApp, applyMode }) => page; replaces `open` for a signed-out or offline screen
+// Entries share a page, so one that sets a clock or an init script passes `now` or `beforeLoad`.
 import { readdirSync } from 'node:fs';
 import { applyDisplayMode, COLORS, DISPLAY_MODES } from './support/displayModes.js';
 import { expect, test } from './support/fixtures.js';
@@ -30,7 +31,7 @@ async function checkScreen(page, screen, mode) {
 }
 
 for (const screen of screenModules.flatMap((screenModule) => screenModule.default)) {
-	test(`${screen.name} is accessible in every display mode`, async ({ openApp }) => {
+	test(`${screen.name} is accessible in every display mode`, async ({ openSharedApp: openApp }) => {
 		const device = await screen.open?.({ openApp });
 		for (const mode of DISPLAY_MODES) {
 			const applyMode = (page, member) => applyDisplayMode(page, member, mode);

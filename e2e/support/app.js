@@ -11,6 +11,16 @@ export function waitForPull(page) {
 	);
 }
 
+/** Returns the value of the app's `session` storage key for `member`. */
+export const serializeSession = ({ user, token }) => JSON.stringify({ userId: user.id, token });
+
+/** Runs in each document. Only the first stores the session, so a sign-out survives a reload. */
+function storeSessionOnce([origin, session]) {
+	if (location.origin !== origin || sessionStorage.getItem('isSessionStored')) return;
+	sessionStorage.setItem('isSessionStored', 'true');
+	localStorage.setItem('session', session);
+}
+
 /**
  * Creates a page in a browser context of its own: one device. Nothing is loaded yet.
  *
@@ -21,15 +31,34 @@ export function waitForPull(page) {
  */
 export async function createDevice(browser, member, contextOptions) {
 	const { PREVIEW_APP_URL: origin, PREVIEW_API_URL: apiUrl } = process.env;
-	const localStorage = member
-		? [{ name: 'session', value: JSON.stringify({ userId: member.user.id, token: member.token }) }]
-		: [];
 	const context = await browser.newContext({
 		...DEVICE_OPTIONS,
 		baseURL: origin,
-		storageState: { cookies: [], origins: [{ origin, localStorage }] },
 		...contextOptions,
 	});
 	await context.addInitScript((url) => Object.assign(globalThis, { fernshadeApiUrl: url }), apiUrl);
-	return context.newPage();
+	const page = await context.newPage();
+	// The `storageState` option would start a second renderer process to do this.
+	if (member) await page.addInitScript(storeSessionOnce, [origin, serializeSession(member)]);
+	return page;
+}
+
+/**
+ * Stops the app on a page of `createDevice`, and clears its storage, routes and network state. Init
+ * scripts and an installed clock cannot be removed.
+ *
+ * @param {import('@playwright/test').Page} page
+ */
+export async function resetDevice(page) {
+	await page.unrouteAll({ behavior: 'ignoreErrors' });
+	await page.context().setOffline(false);
+	// A static file of the same origin keeps the renderer process and its compiled code.
+	await page.goto('/metadata.json');
+	await page.setViewportSize(DEVICE_OPTIONS.viewport);
+	const cdpSession = await page.context().newCDPSession(page);
+	await cdpSession.send('Storage.clearDataForOrigin', {
+		origin: process.env.PREVIEW_APP_URL,
+		storageTypes: 'file_systems,local_storage',
+	});
+	await cdpSession.detach();
 }
