@@ -25,6 +25,12 @@ const BARREL_MODULES = ['date-fns', 'lucide-react-native', 'react-native-calenda
 	(name) => ({ name, message: 'Import a subpath: the package root bundles the whole library.' }),
 );
 
+const WRAPPED_COMPONENTS = {
+	name: 'react-native',
+	importNames: ['Pressable'],
+	message: 'Import components/ui/Pressable, which is silent in Migraine Mode.',
+};
+
 export default defineConfig([
 	globalIgnores(['**/dist/', '**/.expo/', '**/migrations/', 'mobile/android/', 'mobile/ios/']),
 	expoConfig,
@@ -80,7 +86,7 @@ export default defineConfig([
 				},
 			],
 			'no-restricted-globals': ['error', '__DEV__'],
-			'no-restricted-imports': ['error', ...NATIVE_MODULES, ...BARREL_MODULES],
+			'no-restricted-imports': ['error', ...NATIVE_MODULES, ...BARREL_MODULES, WRAPPED_COMPONENTS],
 		},
 	},
 	{

@@ -1,7 +1,8 @@
 import { MAX_PAIN_LEVEL } from '@fernshade/core/schemas';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Field from '@/components/ui/Field';
+import Pressable from '@/components/ui/Pressable';
 import Text from '@/components/ui/Text';
 import { PAIN_LEVELS } from './painLevels';
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
+import Pressable from '@/components/ui/Pressable';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import ChartFrame from './ChartFrame';

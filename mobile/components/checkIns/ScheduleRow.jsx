@@ -1,7 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from '@/components/ui/Icon';
+import Pressable from '@/components/ui/Pressable';
 import SwitchIndicator from '@/components/ui/SwitchIndicator';
 import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import Pressable from '@/components/ui/Pressable';
 import Tag from '@/components/ui/Tag';
 import { useTheme } from '@/context/ThemeContext';
 

@@ -4,8 +4,9 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Icon from '@/components/ui/Icon';
+import Pressable from '@/components/ui/Pressable';
 import Text from '@/components/ui/Text';
 
 export const TAB_ICONS = {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Pressable } from 'react-native';
+import Pressable from '@/components/ui/Pressable';
 
 const TAP_INTERVAL_MS = 350;
 

@@ -1,8 +1,8 @@
 import { cva } from 'class-variance-authority';
-import { Pressable } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import { cn } from '@/lib/utils';
 import Icon from './Icon';
+import Pressable from './Pressable';
 import Text from './Text';
 
 const getButtonClassName = cva(

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import Pressable from './Pressable';
 import Text from './Text';
 
 /** One cell of `MonthCalendar`, with the props of react-native-calendars' `dayComponent`. */

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import { Pressable } from 'react-native';
 import { cn } from '@/lib/utils';
 import Icon from './Icon';
+import Pressable from './Pressable';
 import Text from './Text';
 
 /** A checkbox when `isSelected` is given (or pass `role="radio"`), otherwise a button. */

@@ -1,7 +1,7 @@
-import { Pressable } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import { cn } from '@/lib/utils';
 import Icon from './Icon';
+import Pressable from './Pressable';
 
 /** Floats on the thumb's side. Pass it to `CardList`, which leaves room for it. */
 export default function FloatingButton({ icon, label, onPress }) {

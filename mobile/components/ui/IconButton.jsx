@@ -1,7 +1,7 @@
 import { cva } from 'class-variance-authority';
-import { Pressable } from 'react-native';
 import { cn } from '@/lib/utils';
 import Icon from './Icon';
+import Pressable from './Pressable';
 
 const getButtonClassName = cva(
 	'h-11 w-11 items-center justify-center rounded-full active:opacity-70',

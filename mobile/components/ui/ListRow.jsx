@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import { cn } from '@/lib/utils';
 import Icon from './Icon';
+import Pressable from './Pressable';
 import Text from './Text';
 
 /**

@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import { cn } from '@/lib/utils';
+import Pressable from './Pressable';
 import Text from './Text';
 
 /** Chooses one of a few `options`, each `{ value, label }`. `label` names the group for screen readers. */

@@ -1,18 +1,11 @@
 import { Portal } from '@rn-primitives/portal';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useId, useState } from 'react';
-import {
-	Animated,
-	BackHandler,
-	Keyboard,
-	Platform,
-	Pressable,
-	ScrollView,
-	View,
-} from 'react-native';
+import { Animated, BackHandler, Keyboard, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/ThemeContext';
 import { registerSheet, useOverlayStore } from '@/stores/overlayStore';
+import Pressable from './Pressable';
 import ScreenHeader from './ScreenHeader';
 import ToastOutlet from './ToastOutlet';
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
-import { AccessibilityInfo, Animated, Dimensions, StatusBar } from 'react-native';
+
+import { AccessibilityInfo, Animated, Dimensions, Pressable, StatusBar } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import COLORS from '@/constants/colors.json';
 import { createTestServices } from '@/testing/createTestServices';
@@ -14,6 +15,10 @@ async function pressControl(role, name) {
 const listStackAnimations = () =>
 	new Set(screen.UNSAFE_getAllByType(ScreenStackItem).map(({ props }) => props.stackAnimation));
 
+const isPressable = ({ type }) => type === Pressable.type;
+const listSoundDisabledValues = () =>
+	new Set(screen.UNSAFE_root.findAll(isPressable).map(({ props }) => props.android_disableSound));
+
 function setSystemSettings({ fontScale = 1, isMotionReduced = false } = {}) {
 	const dimensions = { ...Dimensions.get('window'), fontScale };
 	Dimensions.set({ window: dimensions, screen: dimensions });
@@ -23,7 +28,7 @@ function setSystemSettings({ fontScale = 1, isMotionReduced = false } = {}) {
 beforeEach(() => setSystemSettings());
 
 describe('settings on a phone', () => {
-	it('starts in Migraine Mode with a dark root and system bars, and without transitions', async () => {
+	it('starts in Migraine Mode with a dark root and system bars, and without transitions or touch sounds', async () => {
 		const systemUi = { setBackgroundColor: jest.fn(), setColorScheme: jest.fn() };
 		await renderApp({
 			path: '/more/settings',
@@ -35,11 +40,13 @@ describe('settings on a phone', () => {
 		expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
 		expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light');
 		expect(listStackAnimations()).toEqual(new Set(['none']));
+		expect(listSoundDisabledValues()).toEqual(new Set([true]));
 
 		await pressControl('switch', /^Migraine Mode/);
 		expect(systemUi.setBackgroundColor).toHaveBeenLastCalledWith(COLORS.light.background);
 		expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content');
 		expect(listStackAnimations()).toEqual(new Set(['default']));
+		expect(listSoundDisabledValues()).toEqual(new Set([false]));
 	});
 
 	it("follows the system's reduced motion, and its font scale without multiplying", async () => {
