@@ -43,6 +43,16 @@ export default [
 		mainAction: (page) => getButton(page, 'Sign in with email'),
 	},
 	{
+		name: 'account-privacy',
+		async openInMode(fixtures) {
+			const page = await openWelcome(fixtures);
+			await getButton(page, 'Privacy policy').click();
+			await expect(getText(page, 'Your email address')).toBeVisible();
+			return page;
+		},
+		mainAction: (page) => getButton(page, 'Back'),
+	},
+	{
 		name: 'account-sign-in-code',
 		async openInMode(fixtures) {
 			const page = await openWelcome(fixtures);

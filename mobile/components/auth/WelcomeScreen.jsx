@@ -1,3 +1,4 @@
+import { MEDICAL_DISCLAIMER } from '@fernshade/core/legal';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hand from 'lucide-react-native/icons/hand';
@@ -17,7 +18,7 @@ export default function WelcomeScreen() {
 	const { t } = useTranslation('auth');
 	return (
 		<Screen
-			contentClassName="px-6 pb-2"
+			contentClassName="px-6 pb-0"
 			footer={<Button label={t('welcome.signIn')} onPress={() => router.navigate('/sign-in')} />}
 		>
 			<SessionEndBanner />
@@ -37,8 +38,15 @@ export default function WelcomeScreen() {
 				))}
 			</View>
 			<Text variant="secondary" tone="muted">
-				{t('welcome.notMedicalAdvice')}
+				{MEDICAL_DISCLAIMER}
 			</Text>
+			<Button
+				variant="link"
+				size="small"
+				label={t('settings:about.privacyPolicy')}
+				onPress={() => router.navigate('/privacy')}
+				className="-mt-2.5 self-start"
+			/>
 		</Screen>
 	);
 }
