@@ -43,6 +43,9 @@ test('onboarding saves each answer, asks for a permission only on its switch, an
 	await expect(getText(page, /used only to show air pressure/)).toBeVisible();
 	await getButton(page, 'Back').click();
 	await expect(nameInput).toHaveValue(/Maya/);
+	await nameInput.clear();
+	await expect(getButton(page, 'Skip this step')).toBeHidden();
+	await nameInput.fill('Maya');
 	await getButton(page, 'Continue').click();
 	expect(await listPermissionRequests(page)).toEqual([]);
 	await getSwitch(page, 'Location').click();

@@ -3,6 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import DisplayNameField from '@/components/settings/DisplayNameField';
 import { useDisplayNameForm } from '@/components/settings/useDisplayNameForm';
+import { useProfile } from '@/hooks/useProfile';
 import StepScreen from './StepScreen';
 import { useOnboardingStep } from './useOnboardingStep';
 
@@ -10,6 +11,8 @@ export default function NameStep() {
 	const { control, saveName } = useDisplayNameForm();
 	const step = useOnboardingStep('name', saveName);
 	const displayName = useWatch({ control, name: 'displayName' });
+	// A saved name cannot be removed, so clearing the field does not make the step skippable.
+	const isAnswered = useProfile().displayName !== null || displayName.trim() !== '';
 	const errorMessage = useFormState({ control }).errors.displayName?.message;
 	const scrollRef = useRef(null);
 	const fieldOffsetRef = useRef(0);
@@ -28,7 +31,7 @@ export default function NameStep() {
 	}
 
 	return (
-		<StepScreen step={step} isAnswered={displayName.trim() !== ''} scrollRef={scrollRef}>
+		<StepScreen step={step} isAnswered={isAnswered} scrollRef={scrollRef}>
 			<View onLayout={saveFieldOffset}>
 				<DisplayNameField
 					control={control}
