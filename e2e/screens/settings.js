@@ -1,3 +1,4 @@
+import { buildScheduleRecord } from '../support/notifications.js';
 import { createScreenEntry } from '../support/screenEntries.js';
 
 const profile = { displayName: 'Maya', cycleTracking: true };
@@ -16,7 +17,8 @@ export default [
 	createScreenEntry('settings-main', /^Text size/, {
 		path: '/more/settings',
 		profile,
-		expectedText: 'Migraine Mode',
+		buildRecords: () => ['20:00', '08:30'].map((time) => buildScheduleRecord(time)),
+		expectedText: '08:30, 20:00',
 	}),
 	createScreenEntry('settings-text-size', 'Done', {
 		path: '/more/settings',
@@ -33,11 +35,11 @@ export default [
 		path: '/more/about',
 		expectedText: /gives no medical advice/,
 	}),
-	createScreenEntry('settings-privacy', 'Back', {
+	createScreenEntry('settings-privacy', /^Write to support/, {
 		path: '/legal/privacy',
 		expectedText: 'Your email address',
 	}),
-	createScreenEntry('settings-guidelines', 'Back', {
+	createScreenEntry('settings-guidelines', /^Write to support/, {
 		path: '/legal/guidelines',
 		expectedText: 'Posting anonymously',
 	}),

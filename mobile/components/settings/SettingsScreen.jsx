@@ -1,10 +1,10 @@
-import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
+import CheckInTimesRow from '@/components/checkIns/CheckInTimesRow';
 import CycleSwitchRow from '@/components/cycle/CycleSwitchRow';
 import ReplyNotifySwitchRow from '@/components/inbox/ReplyNotifySwitchRow';
 import LocationSwitchRow from '@/components/pressure/LocationSwitchRow';
@@ -22,12 +22,7 @@ export default function SettingsScreen() {
 		<Screen title={t('more.settings')}>
 			<DisplaySettings />
 			<ListGroup title={t('groups.notifications')}>
-				<LinkRow
-					icon={Clock}
-					title={t('checkIns.title')}
-					description={t('checkIns.description')}
-					href="/check-ins"
-				/>
+				<CheckInTimesRow />
 				<ReplyNotifySwitchRow />
 			</ListGroup>
 			<ListGroup title={t('groups.tracking')}>
