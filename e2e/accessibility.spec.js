@@ -8,12 +8,14 @@ import { readdirSync } from 'node:fs';
 import { applyDisplayMode, COLORS, DISPLAY_MODES } from './support/displayModes.js';
 import { expect, test } from './support/fixtures.js';
 import { findBrighterColors, findClippedTexts, findViolations } from './support/layoutChecks.js';
+import { ENTRY_NAMES_BY_ROUTE, getCurrentRoute, listRoutes } from './support/routeEntries.js';
 import { saveScreenshots } from './support/screenshots.js';
 
 const fileNames = readdirSync(new URL('screens', import.meta.url));
 const screenModules = await Promise.all(
 	fileNames.map((fileName) => import(`./screens/${fileName}`)),
 );
+const screens = screenModules.flatMap((screenModule) => screenModule.default);
 
 async function checkScreen(page, screen, mode) {
 	await saveScreenshots(page, `${screen.name}.${mode.name}`);
@@ -28,9 +30,22 @@ async function checkScreen(page, screen, mode) {
 			.toEqual([]);
 	}
 	await screen.mainAction(page).click({ trial: true });
+	if (Object.values(ENTRY_NAMES_BY_ROUTE).includes(screen.name))
+		expect(ENTRY_NAMES_BY_ROUTE[getCurrentRoute(page)], 'entry of the shown route').toBe(
+			screen.name,
+		);
 }
 
-for (const screen of screenModules.flatMap((screenModule) => screenModule.default)) {
+test('every route has an entry', () => {
+	const hasEntry = (route) => screens.some(({ name }) => name === ENTRY_NAMES_BY_ROUTE[route]);
+	expect(listRoutes()).toContain('/attacks/[id]');
+	expect(
+		listRoutes().filter((route) => !hasEntry(route)),
+		'routes without an entry in ENTRY_NAMES_BY_ROUTE',
+	).toEqual([]);
+});
+
+for (const screen of screens) {
 	test(`${screen.name} is accessible in every display mode`, async ({ openSharedApp: openApp }) => {
 		const device = await screen.open?.({ openApp });
 		for (const mode of DISPLAY_MODES) {

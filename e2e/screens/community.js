@@ -69,6 +69,10 @@ export default [
 		getPath: ({ thread }) => `/compose?threadId=${thread.id}`,
 		expectedText: 'Posting as Jonas',
 	}),
+	createEntry('community-saved', /Small win/, {
+		getPath: () => '/saved',
+		expectedText: /Small win/,
+	}),
 	createEntry('community-blocks', /^Unblock/, {
 		getPath: () => '/blocks',
 		async prepare({ member, thread, namedThread }) {
