@@ -1,10 +1,11 @@
+import { createExcerpt } from '@fernshade/core/text';
 import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../account/tables.js';
 import { HttpError } from '../http/HttpError.js';
 import { readPage } from '../http/pagination.js';
 import { getStoredPost } from './postQueries.js';
 import { getPostContentFields, spaceName } from './postView.js';
-import { createExcerpt, serializePostContent } from './serializePost.js';
+import { serializePostContent } from './serializePost.js';
 import { blocks, posts } from './tables.js';
 
 function selectBlocks(database, userId, fields) {

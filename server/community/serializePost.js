@@ -1,5 +1,3 @@
-const MAX_EXCERPT_LENGTH = 140;
-
 const ANONYMOUS_AUTHOR = { type: 'anonymous', displayName: 'Anonymous member', isModerator: false };
 const DELETED_AUTHOR = { type: 'deleted', displayName: 'Deleted member', isModerator: false };
 const WITHHELD_AUTHOR = { type: 'member', displayName: null, isModerator: false };
@@ -63,18 +61,4 @@ export function serializePost(row, options) {
 		isSaved: row.isSaved,
 		isReported: row.isReported,
 	};
-}
-
-/**
- * Shortens a post's text to one line, without splitting a surrogate pair.
- *
- * @param {string | null} body
- * @returns {string | null} Null for a null `body`.
- */
-export function createExcerpt(body) {
-	if (body === null) return null;
-	const characters = [...body.replace(/\s+/g, ' ')];
-	if (characters.length <= MAX_EXCERPT_LENGTH) return characters.join('');
-	const prefix = characters.slice(0, MAX_EXCERPT_LENGTH - 1).join('');
-	return `${prefix.trimEnd()}…`;
 }

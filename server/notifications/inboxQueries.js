@@ -1,6 +1,7 @@
+import { createExcerpt } from '@fernshade/core/text';
 import { and, count, eq, inArray, not } from 'drizzle-orm';
 import { getPostContentFields, isPostBlocked, spaceName, threads } from '../community/postView.js';
-import { createExcerpt, serializePostContent } from '../community/serializePost.js';
+import { serializePostContent } from '../community/serializePost.js';
 import { posts } from '../community/tables.js';
 import { readPage } from '../http/pagination.js';
 import { notifications } from './tables.js';

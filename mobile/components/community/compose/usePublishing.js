@@ -1,3 +1,4 @@
+import { createExcerpt } from '@fernshade/core/text';
 import { useTranslation } from 'react-i18next';
 import { editPost } from '@/api/community';
 import { useAccount } from '@/context/SessionContext';
@@ -8,14 +9,6 @@ import { upsertCachedPost } from '../postCache';
 import { useCommunityMutation } from '../useCommunityMutation';
 import { PUBLISH_MUTATION_KEY } from '../usePublishedPost';
 import { publishDraft } from './publishDraft';
-
-const QUOTED_CHARACTER_COUNT = 80;
-
-function quoteStart(body) {
-	const characters = [...body];
-	const start = characters.slice(0, QUOTED_CHARACTER_COUNT).join('');
-	return characters.length > QUOTED_CHARACTER_COUNT ? `${start}…` : start;
-}
 
 /**
  * Creates the mutation that publishes the Compose form's values, or saves them as an edit. It
@@ -38,7 +31,7 @@ export function usePublishing({ mode, space, thread, editedPost }, draftForm, on
 			title: t('conflict.title'),
 			description: t(`conflict.${state}`, {
 				name: author.displayName,
-				text: quoteStart(body ?? ''),
+				text: createExcerpt(body),
 			}),
 			actions: resolutions.map((value) => ({ value, label: t(`conflict.${value}`) })),
 			cancelLabel: t('discard.cancel'),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { createExcerpt } from '../serializePost.js';
+import { createExcerpt } from '../createExcerpt.js';
 
 describe('createExcerpt', () => {
 	it('joins lines', () => {

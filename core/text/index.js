@@ -1,0 +1,1 @@
+export { createExcerpt } from './createExcerpt.js';
