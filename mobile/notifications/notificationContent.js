@@ -1,6 +1,7 @@
 // A lock screen shows these notifications, so they name no condition, medication or post.
 import { getLocalDate } from '@fernshade/core/time';
 import i18next from 'i18next';
+import { getThreadHref } from '@/lib/threadHref';
 import { CHECK_IN_TIMEOUT_MS } from './checkInTimes';
 
 export const CHECK_IN_ID_PREFIX = 'check-in/';
@@ -60,6 +61,6 @@ export function buildReplyNotification({ id, title, body, data }, { isSilent }) 
  * @returns {string}
  */
 export function getNotificationHref({ threadId, notificationId, checkInDate }) {
-	if (threadId) return `/threads/${threadId}?replyId=${notificationId}`;
+	if (threadId) return getThreadHref(threadId, notificationId);
 	return checkInDate ? `/check-in?date=${checkInDate}` : '/inbox';
 }

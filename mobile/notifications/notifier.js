@@ -19,6 +19,7 @@ function logFailure(error) {
  * @param {{ apiClient: object, database: object, profileStore: object, queryClient: object,
  *   socket: object, trackingStore: object }} account
  * @returns {{ permissionStore: object, refreshNotifications: () => Promise<void>,
+ *   suppressReplies: (threadId: string) => () => void,
  *   dismissReplies: (threadId?: string) => Promise<void>, stop: () => Promise<void> }}
  */
 export function startNotifier(services, account) {
@@ -28,6 +29,7 @@ export function startNotifier(services, account) {
 	const pushReceiver = createPushReceiver({ notifications, generateUuid, apiClient, database });
 	const scheduleCheckIns = createCheckInScheduler({ notifications, clock, database });
 	const enqueue = createTaskQueue();
+	const suppressedThreadIds = new Set();
 	let isStopped = false;
 
 	const getDeliveryState = () => ({
@@ -50,8 +52,15 @@ export function startNotifier(services, account) {
 	/** Also collects without permission, so that granting it later shows no old messages. */
 	async function receivePushMessages() {
 		const messages = await pushReceiver.collectMessages().catch(logFailure);
-		if (messages)
-			await enqueueUpdate(() => pushReceiver.displayMessages(messages, getDeliveryState()));
+		if (!messages) return;
+		const shownMessages = messages.filter(({ data }) => !suppressedThreadIds.has(data.threadId));
+		await enqueueUpdate(() => pushReceiver.displayMessages(shownMessages, getDeliveryState()));
+	}
+
+	/** Drops a thread's push messages until the returned function is called. */
+	function suppressReplies(threadId) {
+		suppressedThreadIds.add(threadId);
+		return () => void suppressedThreadIds.delete(threadId);
 	}
 
 	async function refreshNotifications() {
@@ -93,6 +102,7 @@ export function startNotifier(services, account) {
 	return {
 		permissionStore,
 		refreshNotifications,
+		suppressReplies,
 		dismissReplies: (threadId) => enqueueUpdate(() => pushReceiver.dismissMessages(threadId)),
 		stop,
 	};

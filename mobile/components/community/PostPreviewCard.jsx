@@ -6,6 +6,7 @@ import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Pressable from '@/components/ui/Pressable';
 import Text from '@/components/ui/Text';
+import { getThreadHref } from '@/lib/threadHref';
 import PostActionButton from './PostActionButton';
 import PostHeader from './PostHeader';
 import PostPlaceholder from './PostPlaceholder';
@@ -16,8 +17,7 @@ const PREVIEW_LINE_COUNT = 5;
 export default memo(function PostPreviewCard({ post, onToggleSave }) {
 	const { t } = useTranslation('community');
 	const isVisible = post.state === 'visible';
-	const openThread = () =>
-		router.navigate(`/threads/${post.threadId}${post.parentId ? `?replyId=${post.id}` : ''}`);
+	const openThread = () => router.navigate(getThreadHref(post.threadId, post.id));
 
 	const footer = (
 		<>

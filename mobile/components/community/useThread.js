@@ -1,17 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { getThreadKey, QUERY_KEYS } from '@/api/queryKeys';
-import { useMarkRepliesRead } from '@/components/inbox/useMarkRepliesRead';
+import { useEffect } from 'react';
+import { getThreadKey } from '@/api/queryKeys';
+import { useThreadNotifications } from '@/components/inbox/useThreadNotifications';
 import { useAccount } from '@/context/SessionContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { findCachedPost, getCachedItems, updateCachedPost } from './postCache';
+import { findCachedPost, updateCachedPost } from './postCache';
 import { getThreadOptions } from './postLists';
-
-function findFirstUnreadReplyId(queryClient, threadId) {
-	return getCachedItems(queryClient, QUERY_KEYS.notifications)
-		.filter(({ postId, read }) => postId === threadId && !read)
-		.at(-1)?.replyId;
-}
 
 /**
  * Loads a thread, reloads it on a `reply` event or a reconnection, and marks its Inbox items as
@@ -24,8 +18,6 @@ export function useThread(threadId) {
 	const { queryClient, socket } = useAccount();
 	const list = usePagedQuery(getThreadOptions(threadId));
 	const { firstPage, query } = list;
-	const [firstUnreadReplyId] = useState(() => findFirstUnreadReplyId(queryClient, threadId));
-	const { mutate: markRepliesRead } = useMarkRepliesRead();
 
 	useEffect(() => {
 		const reloadThread = () => queryClient.invalidateQueries({ queryKey: getThreadKey(threadId) });
@@ -41,10 +33,7 @@ export function useThread(threadId) {
 		if (freshPost) updateCachedPost(queryClient, freshPost.id, freshPost);
 	}, [queryClient, freshPost]);
 
-	const followedReplyCount = freshPost?.isFollowing ? freshPost.replyCount : 0;
-	useEffect(() => {
-		if (followedReplyCount > 0) markRepliesRead({ threadId });
-	}, [followedReplyCount, markRepliesRead, threadId]);
+	const firstUnreadReplyId = useThreadNotifications(threadId, freshPost);
 
 	if (firstPage)
 		return { list, firstUnreadReplyId, post: firstPage.post, spaceName: firstPage.space.name };

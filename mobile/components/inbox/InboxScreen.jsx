@@ -7,26 +7,19 @@ import PagedList from '@/components/community/PagedList';
 import Button from '@/components/ui/Button';
 import EmptyState from '@/components/ui/EmptyState';
 import Screen from '@/components/ui/Screen';
-import { describeError } from '@/lib/describeError';
-import { getNotificationHref } from '@/notifications/notificationContent';
-import { showToast } from '@/stores/toastStore';
+import { showErrorToast } from '@/lib/showErrorToast';
 import DueCheckInCard from './DueCheckInCard';
 import PermissionOfferCard from './PermissionOfferCard';
 import ReplyCard from './ReplyCard';
 import { useInbox } from './useInbox';
 import { useMarkRepliesRead } from './useMarkRepliesRead';
 
-const showFailure = (error) => showToast({ message: describeError(error), isError: true });
+const renderReply = ({ item }) => <ReplyCard notification={item} />;
 
 export default function InboxScreen() {
 	const { t } = useTranslation('inbox');
 	const { replies, unreadReplyCount, checkInDueAt } = useInbox();
 	const { mutate: markRead, isPending } = useMarkRepliesRead();
-
-	function openThread({ id: notificationId, postId: threadId }) {
-		markRead({ threadId });
-		router.navigate(getNotificationHref({ threadId, notificationId }));
-	}
 
 	const footer = unreadReplyCount > 0 && (
 		<Button
@@ -34,16 +27,14 @@ export default function InboxScreen() {
 			icon={CheckCheck}
 			label={t('markAllRead')}
 			isBusy={isPending}
-			onPress={() => markRead({}, { onError: showFailure })}
+			onPress={() => markRead({}, { onError: showErrorToast })}
 		/>
 	);
 	return (
 		<Screen title={t('title')} isScrollable={false} footer={footer}>
 			<PagedList
 				list={replies}
-				renderItem={({ item }) => (
-					<ReplyCard notification={item} onPress={() => openThread(item)} />
-				)}
+				renderItem={renderReply}
 				ListHeaderComponent={
 					<>
 						{checkInDueAt !== null && (

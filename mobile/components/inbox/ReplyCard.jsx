@@ -1,25 +1,26 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import PostHeader from '@/components/community/PostHeader';
+import Quotation from '@/components/community/Quotation';
 import Text from '@/components/ui/Text';
+import { getThreadHref } from '@/lib/threadHref';
 import InboxItemCard from './InboxItemCard';
 
-export default function ReplyCard({ notification, onPress }) {
+export default function ReplyCard({ notification }) {
 	const { t } = useTranslation('inbox');
-	const { read, excerpt, threadExcerpt, spaceName } = notification;
+	const { postId, replyId, read, excerpt, threadExcerpt, spaceName } = notification;
 	return (
-		<InboxItemCard header={<PostHeader post={notification} />} isUnread={!read} onPress={onPress}>
+		<InboxItemCard
+			header={<PostHeader post={notification} />}
+			isUnread={!read}
+			onPress={() => router.navigate(getThreadHref(postId, replyId))}
+		>
 			<Text tone={read ? 'muted' : 'default'}>{excerpt}</Text>
-			<View className="border-l-2 border-border pl-2.5">
-				<Text variant="caption" tone="muted" weight="semibold">
-					{t('conversationIn', { spaceName })}
-				</Text>
-				{threadExcerpt !== null && (
-					<Text variant="caption" tone="muted">
-						{threadExcerpt}
-					</Text>
-				)}
-			</View>
+			<Quotation
+				label={t('conversationIn', { spaceName })}
+				text={threadExcerpt}
+				numberOfLines={1}
+			/>
 		</InboxItemCard>
 	);
 }

@@ -2,27 +2,16 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import PostHeader from '@/components/community/PostHeader';
+import Quotation from '@/components/community/Quotation';
 import { useFormatAge } from '@/components/community/useFormatAge';
 import Card from '@/components/ui/Card';
 import ListRow from '@/components/ui/ListRow';
 import Tag from '@/components/ui/Tag';
 import Text from '@/components/ui/Text';
+import { getThreadHref } from '@/lib/threadHref';
 import DecisionButtons from './DecisionButtons';
 
 const CONTEXT_LINE_COUNT = 2;
-
-function Quotation({ label, labelTone = 'muted', text, numberOfLines }) {
-	return (
-		<View className="gap-0.5 border-l-[3px] border-border pl-3">
-			<Text variant="caption" tone={labelTone} weight="semibold">
-				{label}
-			</Text>
-			<Text variant="secondary" numberOfLines={numberOfLines}>
-				{text}
-			</Text>
-		</View>
-	);
-}
 
 function ReasonTags({ reasons }) {
 	const { t } = useTranslation('moderation');
@@ -48,7 +37,6 @@ export default function QueueItemCard({ item, isOffline, onSuspend }) {
 	const formatAge = useFormatAge();
 	const { post, thread, spaceName, reasons, reportedBodies = [], firstReportedAt, hiddenAt } = item;
 	const earlierBodies = reportedBodies.filter((body) => body !== post.body);
-	const replyQuery = thread ? `?replyId=${post.id}` : '';
 
 	return (
 		<Card role="article" contentClassName="gap-0 p-0">
@@ -59,7 +47,7 @@ export default function QueueItemCard({ item, isOffline, onSuspend }) {
 					age: formatAge(hiddenAt ?? firstReportedAt),
 				})}
 				accessibilityHint={t('openThread')}
-				onPress={() => router.navigate(`/threads/${post.threadId}${replyQuery}`)}
+				onPress={() => router.navigate(getThreadHref(post.threadId, post.id))}
 				className="border-b border-border"
 			/>
 			<View className="gap-3 px-4 pb-4 pt-3">
@@ -78,7 +66,13 @@ export default function QueueItemCard({ item, isOffline, onSuspend }) {
 					</Text>
 				</View>
 				{earlierBodies.map((body) => (
-					<Quotation key={body} label={t('reportedText')} labelTone="pain" text={body} />
+					<Quotation
+						key={body}
+						label={t('reportedText')}
+						labelTone="pain"
+						text={body}
+						tone="default"
+					/>
 				))}
 				<DecisionButtons item={item} disabled={isOffline} onSuspend={onSuspend} />
 			</View>

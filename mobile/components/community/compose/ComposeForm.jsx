@@ -6,18 +6,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Banner from '@/components/ui/Banner';
 import BoundField from '@/components/ui/BoundField';
 import Button from '@/components/ui/Button';
 import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
-import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
 import { goBack } from '@/lib/navigation';
 import { confirmDeletion } from '@/stores/overlayStore';
 import { showToast } from '@/stores/toastStore';
 import { describeCommunityError } from '../communityErrors';
+import Quotation from '../Quotation';
 import AuthorCard from './AuthorCard';
 import { useDraftForm } from './useDraftForm';
 import { usePublishing } from './usePublishing';
@@ -111,11 +110,7 @@ export default function ComposeForm({ target, storedDraft }) {
 		>
 			{restriction && <Banner {...restriction} />}
 			{mode === 'reply' && thread.state === 'visible' && (
-				<View className="border-l-2 border-border pl-3">
-					<Text variant="secondary" tone="muted" numberOfLines={2}>
-						{thread.body}
-					</Text>
-				</View>
+				<Quotation text={thread.body} numberOfLines={2} />
 			)}
 			<AuthorCard
 				target={target}

@@ -7,6 +7,7 @@ import { useAccount } from '@/context/SessionContext';
 import { getDraft } from '@/database/draftRepository';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useProfile } from '@/hooks/useProfile';
+import { getThreadHref } from '@/lib/threadHref';
 import { getPostingRestriction } from '../postingRestriction';
 import { getFeedOptions, getThreadOptions } from '../postLists';
 import ComposeForm from './ComposeForm';
@@ -50,7 +51,7 @@ function ComposeLoader() {
 	const { space, post: thread, hasPostedAnonymously } = firstPage;
 	const editedPost = mode === 'edit' ? [thread, ...items].find(({ id }) => id === postId) : null;
 	// A link can name a reply whose page is not loaded; the thread pages to it.
-	if (editedPost === undefined) return <Redirect href={`/threads/${threadId}?replyId=${postId}`} />;
+	if (editedPost === undefined) return <Redirect href={getThreadHref(threadId, postId)} />;
 	const restriction = editedPost
 		? getEditingRestriction(editedPost, space)
 		: getPostingRestriction(firstPage);
