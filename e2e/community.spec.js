@@ -149,15 +149,22 @@ test('a member follows, saves, reports, blocks and unblocks', async ({ openApp }
 	await expect(getText(page, 'Signed reply')).toBeVisible();
 });
 
-test('a member replies at the end of a long thread, edits, and deletes while suspended', async ({
+test('a member resumes a long thread, replies, edits, and deletes while suspended', async ({
 	openApp,
 }) => {
 	const { moderator, publishPost } = await createCommunity();
 	const [author, member] = await Promise.all([createPoster('Ines'), createPoster('Jonas')]);
 	const { id: parentId } = await publishPost(member, 'A long conversation');
-	for (let index = 0; index < 40; index += 1)
+	await callApi(member, 'POST', `/posts/${parentId}/save`);
+	for (let index = 0; index < 40; index += 1) {
+		if (index === 30) await callApi(member, 'POST', '/notifications/read', {});
 		await publishPost(index % 2 ? author : moderator, `Reply ${index}`, { parentId });
-	const page = await openApp(member, { path: `/threads/${parentId}`, timezoneId: 'Asia/Tokyo' });
+	}
+	const page = await openApp(member, { path: '/community', timezoneId: 'Asia/Tokyo' });
+	await expect(getButton(page, 'Inbox, 10 unread')).toBeVisible();
+	await getButton(page, 'Saved').click();
+	await getText(page, 'A long conversation').click();
+	await expect(getCard(page, 'Reply 30')).toBeInViewport();
 	await expect
 		.poll(() => callApi(member, 'GET', '/notifications'))
 		.toMatchObject({ unreadCount: 0 });

@@ -70,7 +70,8 @@ test('the queue keeps edited and deleted text, and loses no report to a failed d
 }) => {
 	const { moderator, author, advert } = await createReportedPosts();
 	await callApi(author, 'DELETE', `/posts/${advert.id}`);
-	const page = await openApp(moderator, { path: '/moderation' });
+	const page = await openApp(moderator, { path: '/community' });
+	await getText(page, '2 posts to review').click();
 	const editedItem = page.getByRole('article').filter({ hasText: 'three times the dose' });
 	const deletedItem = page.getByRole('article').filter({ hasText: 'half price' });
 	await expect(editedItem).toContainText('In reply to Priya');
@@ -83,6 +84,15 @@ test('the queue keeps edited and deleted text, and loses no report to a failed d
 	await page.route('**/hide', (route) => route.abort());
 	await getButton(editedItem, 'Hide').click();
 	await expect(getText(page, /could not be reached/)).toBeVisible();
+
+	await page.unrouteAll();
+	await getButton(editedItem, /^Work and study/).click();
+	await getButton(page, 'Post options').click();
+	await getButton(page, 'Hide from everyone').click();
+	await expect(getText(page, 'Removed by a moderator')).toBeVisible();
+	await getButton(page, 'Undo').click();
+	await expect(getText(page, /^How do you get through/)).toBeVisible();
+	await getButton(page, 'Back').click();
 
 	await getButton(editedItem, 'Dismiss').click();
 	await expect(getText(page, 'Dismiss these 2 reports?')).toBeVisible();

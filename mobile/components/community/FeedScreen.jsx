@@ -44,7 +44,9 @@ export default function FeedScreen() {
 				{...scrollProps}
 				list={list}
 				renderItem={({ item }) => <PostPreviewCard post={item} onToggleSave={toggleSave} />}
-				ListHeaderComponent={space && <SpaceHeader space={space} />}
+				ListHeaderComponent={
+					space && <SpaceHeader space={space} hasThreads={list.items?.length > 0} />
+				}
 				emptyState={
 					<EmptyState
 						icon={MessagesSquare}

@@ -1,8 +1,10 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import CardList from '@/components/ui/CardList';
+import EmptyState from '@/components/ui/EmptyState';
 import QueryBoundary from '@/components/ui/QueryBoundary';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
@@ -22,6 +24,15 @@ function RetryRow({ message, onRetry, className }) {
 				<Button variant="link" size="small" label={t('retry')} onPress={() => onRetry()} />
 			</Row>
 		</View>
+	);
+}
+
+function ListPlaceholder({ list: { query, isRestoring }, emptyState }) {
+	const { t } = useTranslation('community');
+	if (query.error?.code === 'not_found')
+		return <EmptyState icon={SearchX} title={t('list.notFound')} />;
+	return (
+		<QueryBoundary query={isRestoring ? LOADING_QUERY : query}>{() => emptyState}</QueryBoundary>
 	);
 }
 
@@ -47,7 +58,7 @@ export default function PagedList({ list, emptyState, ...props }) {
 	const { t } = useTranslation('community');
 	const { colors, isMotionReduced } = useTheme();
 	const [isRefreshing, setIsRefreshing] = useState(false);
-	const { query, items, isOffline, isRestoring } = list;
+	const { query, items, isOffline } = list;
 
 	async function refreshList() {
 		setIsRefreshing(true);
@@ -84,11 +95,7 @@ export default function PagedList({ list, emptyState, ...props }) {
 						progressBackgroundColor={colors.muted}
 					/>
 				}
-				ListEmptyComponent={
-					<QueryBoundary query={isRestoring ? LOADING_QUERY : query}>
-						{() => emptyState}
-					</QueryBoundary>
-				}
+				ListEmptyComponent={<ListPlaceholder list={list} emptyState={emptyState} />}
 				ListFooterComponent={<NextPageStatus list={list} />}
 				{...props}
 			/>

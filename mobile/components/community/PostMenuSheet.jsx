@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,10 +15,11 @@ import { getBlockType } from './usePostActions';
  * Lists the menu items that a post's state and authorship allow.
  *
  * @param {object} post
+ * @param {{ isModerator?: boolean }} [viewer] - Whether the member moderates the post's space.
  * @returns {{ action: string, icon: object, labelKey: string, tone?: string }[]} `action` is a key
  *   of `usePostActions`.
  */
-export function listMenuItems(post) {
+export function listMenuItems(post, { isModerator = false } = {}) {
 	const { isAuthor, isSaved, state } = post;
 	if (state === 'deleted') return [];
 	const isVisible = state === 'visible';
@@ -54,10 +56,16 @@ export function listMenuItems(post) {
 			labelKey: `block.${getBlockType(post)}.action`,
 			isOffered: isVisible && !isAuthor,
 		},
+		{
+			action: 'hidePost',
+			icon: EyeOff,
+			labelKey: 'actions.hide',
+			isOffered: isVisible && isModerator && !isAuthor,
+		},
 	].filter(({ isOffered }) => isOffered);
 }
 
-export default function PostMenuSheet({ post, actions, onClose }) {
+export default function PostMenuSheet({ post, isModerator, actions, onClose }) {
 	const { t } = useTranslation('community');
 
 	function runAction(action) {
@@ -68,7 +76,7 @@ export default function PostMenuSheet({ post, actions, onClose }) {
 	return (
 		<Sheet title={t(post.parentId ? 'post.replyMenu' : 'post.menu')} onClose={onClose}>
 			<ListGroup>
-				{listMenuItems(post).map(({ action, icon, labelKey, tone }) => (
+				{listMenuItems(post, { isModerator }).map(({ action, icon, labelKey, tone }) => (
 					<ListRow
 						key={action}
 						icon={icon}

@@ -2,12 +2,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fetchSpaces } from '@/api/community';
 import { QUERY_KEYS } from '@/api/queryKeys';
 import InboxButton from '@/components/inbox/InboxButton';
+import QueueLinkRow from '@/components/moderation/QueueLinkRow';
 import EmptyState from '@/components/ui/EmptyState';
 import LinkRow from '@/components/ui/LinkRow';
 import ListGroup from '@/components/ui/ListGroup';
@@ -40,9 +40,7 @@ export default function SpacesScreen() {
 						</Text>
 						<ListGroup>
 							<LinkRow icon={Bookmark} title={t('saved.title')} href="/saved" />
-							{list.items?.some((space) => space.isModerator) && (
-								<LinkRow icon={ShieldCheck} title={t('more.moderation')} href="/moderation" />
-							)}
+							{list.items?.some((space) => space.isModerator) && <QueueLinkRow />}
 						</ListGroup>
 					</View>
 				}

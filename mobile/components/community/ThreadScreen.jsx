@@ -45,10 +45,8 @@ function ThreadHeader({ post, restriction, actions, onOpenMenu }) {
 	);
 }
 
-/** Opens at the reply in the parameter `replyId`, or else at the first one that is unread. */
-export default function ThreadScreen() {
+function ThreadView({ threadId, replyId }) {
 	const { t } = useTranslation('community');
-	const { id: threadId, replyId } = useLocalSearchParams();
 	const { list, post, spaceName, firstUnreadReplyId } = useThread(threadId);
 	const [menuPost, setMenuPost] = useState(null);
 	const [reportedPost, setReportedPost] = useState(null);
@@ -100,9 +98,21 @@ export default function ThreadScreen() {
 				}
 			/>
 			{menuPost && (
-				<PostMenuSheet post={menuPost} actions={actions} onClose={() => setMenuPost(null)} />
+				<PostMenuSheet
+					post={menuPost}
+					isModerator={list.firstPage?.space.isModerator}
+					actions={actions}
+					onClose={() => setMenuPost(null)}
+				/>
 			)}
 			{reportedPost && <ReportSheet post={reportedPost} onClose={() => setReportedPost(null)} />}
 		</Screen>
 	);
+}
+
+/** Opens at the reply in the parameter `replyId`, or else at the first one that is unread. */
+export default function ThreadScreen() {
+	const { id: threadId, replyId } = useLocalSearchParams();
+	// A pressed notification changes the parameters of a mounted route.
+	return <ThreadView key={`${threadId}/${replyId}`} threadId={threadId} replyId={replyId} />;
 }

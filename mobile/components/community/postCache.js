@@ -56,7 +56,8 @@ export function updateCachedPost(queryClient, postId, changes) {
 }
 
 function addThread([firstPage, ...laterPages], thread) {
-	return [{ ...firstPage, items: [thread, ...firstPage.items] }, ...laterPages];
+	const space = { ...firstPage.space, threadCount: firstPage.space.threadCount + 1 };
+	return [{ ...firstPage, space, items: [thread, ...firstPage.items] }, ...laterPages];
 }
 
 function addReply(pages, reply) {

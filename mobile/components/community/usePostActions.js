@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { createBlock, deleteBlock, deletePost } from '@/api/community';
+import { useDecisionMutation } from '@/components/moderation/useDecisionMutation';
 import { useAccount } from '@/context/SessionContext';
 import { goBack } from '@/lib/navigation';
 import { confirmDeletion, showDialog } from '@/stores/overlayStore';
@@ -28,6 +29,7 @@ export function usePostActions(openReport) {
 	const { queryClient } = useAccount();
 	const toggleFollow = usePostToggle('isFollowing');
 	const toggleSave = usePostToggle('isSaved');
+	const moderation = useDecisionMutation();
 	const unblocking = useCommunityMutation(deleteBlock);
 	const blocking = useCommunityMutation(createBlock, {
 		onSuccess(block, postId) {
@@ -44,6 +46,8 @@ export function usePostActions(openReport) {
 			showToast({ message: t('deletion.done') });
 		},
 	});
+
+	const hidePost = (post) => moderation.mutate({ postId: post.id, action: 'hide' });
 
 	function openEditor(post) {
 		router.navigate(`/compose?threadId=${post.threadId}&postId=${post.id}`);
@@ -73,5 +77,13 @@ export function usePostActions(openReport) {
 		blocking.mutate(post.id, { onSuccess: () => choice === 'blockAndReport' && openReport(post) });
 	}
 
-	return { toggleFollow, toggleSave, openEditor, openReport, requestBlock, requestDeletion };
+	return {
+		toggleFollow,
+		toggleSave,
+		hidePost,
+		openEditor,
+		openReport,
+		requestBlock,
+		requestDeletion,
+	};
 }

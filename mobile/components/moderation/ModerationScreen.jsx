@@ -3,8 +3,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fetchHiddenPosts, fetchReportedPosts } from '@/api/moderation';
-import { QUERY_KEYS } from '@/api/queryKeys';
 import PagedList from '@/components/community/PagedList';
 import EmptyState from '@/components/ui/EmptyState';
 import Screen from '@/components/ui/Screen';
@@ -12,24 +10,17 @@ import SegmentedControl from '@/components/ui/SegmentedControl';
 import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { MODERATION_LISTS } from './moderationLists';
 import QueueItemCard from './QueueItemCard';
 import SuspensionSheet from './SuspensionSheet';
 
-const LISTS = {
-	reports: {
-		queryKey: QUERY_KEYS.moderationReports,
-		fetchPage: fetchReportedPosts,
-		emptyIcon: ShieldCheck,
-	},
-	hidden: { queryKey: QUERY_KEYS.hiddenPosts, fetchPage: fetchHiddenPosts, emptyIcon: EyeOff },
-};
+const EMPTY_ICONS = { reports: ShieldCheck, hidden: EyeOff };
 
 const getPostId = (item) => item.post.id;
 
 function QueueList({ listName, onSuspend }) {
 	const { t } = useTranslation('moderation');
-	const { emptyIcon, ...queryOptions } = LISTS[listName];
-	const list = usePagedQuery(queryOptions);
+	const list = usePagedQuery(MODERATION_LISTS[listName]);
 	const totalCount = list.firstPage?.totalCount;
 
 	if (list.query.error?.code === 'not_moderator') {
@@ -63,7 +54,7 @@ function QueueList({ listName, onSuspend }) {
 			}
 			emptyState={
 				<EmptyState
-					icon={emptyIcon}
+					icon={EMPTY_ICONS[listName]}
 					title={t(`${listName}.emptyTitle`)}
 					description={t(`${listName}.emptyDescription`)}
 					className="py-16"
@@ -82,7 +73,10 @@ export default function ModerationScreen() {
 		<Screen title={t(isStacked ? 'shortTitle' : 'more.moderation')} isScrollable={false}>
 			<SegmentedControl
 				label={t('listLabel')}
-				options={Object.keys(LISTS).map((value) => ({ value, label: t(`${value}.title`) }))}
+				options={Object.keys(MODERATION_LISTS).map((value) => ({
+					value,
+					label: t(`${value}.title`),
+				}))}
 				value={listName}
 				onChange={setListName}
 				className="mx-4 mb-2 mt-1"

@@ -1,10 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { sendDecision } from '@/api/moderation';
 import { QUERY_KEYS } from '@/api/queryKeys';
+import { useCommunityMutation } from '@/components/community/useCommunityMutation';
 import { useAccount } from '@/context/SessionContext';
-import { describeError } from '@/lib/describeError';
 import { showToast } from '@/stores/toastStore';
+
+const INVERSE_ACTIONS = { hide: 'restore', restore: 'hide' };
 
 /**
  * Returns the mutation that sends a decision (see `sendDecision`) and shows its outcome. It stays
@@ -14,25 +15,20 @@ import { showToast } from '@/stores/toastStore';
  */
 export function useDecisionMutation() {
 	const { t } = useTranslation('moderation');
-	const { apiClient, queryClient } = useAccount();
+	const { queryClient } = useAccount();
 
-	const mutation = useMutation({
-		mutationFn: (decision) => sendDecision(apiClient, decision),
-		async onSuccess(_result, { postId, action, days, shouldHidePost }) {
-			await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.community });
-			// A restored post leaves both lists, so the toast is the only way back to it.
-			const undoAction = {
-				label: t('undo'),
-				onPress: () => mutation.mutate({ postId, action: 'hide' }),
-			};
+	const mutation = useCommunityMutation(sendDecision, {
+		onSuccess(_result, { postId, action, days, shouldHidePost }) {
+			const inverseAction = INVERSE_ACTIONS[action];
 			showToast({
 				message: t(`outcomes.${shouldHidePost ? 'suspendAndHide' : action}`, { days }),
-				action: action === 'restore' ? undoAction : undefined,
+				action: inverseAction && {
+					label: t('undo'),
+					onPress: () => mutation.mutate({ postId, action: inverseAction }),
+				},
 			});
 		},
-		onError(error) {
-			showToast({ message: t(`refusals.${error.code}`, describeError(error)), isError: true });
-		},
+		onSettled: () => queryClient.invalidateQueries({ queryKey: QUERY_KEYS.community }),
 	});
 	return mutation;
 }

@@ -1,7 +1,10 @@
 import { HOUR_MS } from '@fernshade/core/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { advanceTime, renderApp } from '@/testing/renderApp';
+import { io } from 'socket.io-client';
+import { fakeNotifeeModule, notificationCenter } from '@/testing/fakeNotifeeModule';
+import { advanceTime, pressButton, renderApp } from '@/testing/renderApp';
 
 const SPACE = {
 	id: 'space',
@@ -9,6 +12,7 @@ const SPACE = {
 	description: '',
 	moderatorNames: ['Mara'],
 	isReadOnly: false,
+	threadCount: 2,
 };
 
 const buildThread = (id, fields) => ({
@@ -24,8 +28,51 @@ const buildThread = (id, fields) => ({
 	...fields,
 });
 
-async function pressButton(name) {
-	fireEvent.press(screen.getByRole('button', { name }));
+const buildReply = (id) => buildThread(id, { threadId: 'first', parentId: 'first' });
+
+/** Stubs the thread `first`, whose replies each have an unread Inbox item and a push message. */
+function createThreadServer({ isFollowing }) {
+	const replies = [];
+	const inboxItems = [];
+	const pushMessages = [];
+	const routes = {
+		'GET /posts/first': () => ({
+			body: {
+				post: buildThread('first', { isFollowing, replyCount: replies.length }),
+				replies: { items: [...replies], nextCursor: null },
+				space: SPACE,
+			},
+		}),
+		'GET /notifications': () => ({
+			body: { items: [...inboxItems], nextCursor: null, unreadCount: inboxItems.length },
+		}),
+		'POST /notifications/read': () => {
+			inboxItems.length = 0;
+			return { body: { unreadCount: 0 } };
+		},
+		'GET /push-messages': () => ({ body: { items: pushMessages.splice(0) } }),
+	};
+
+	function addReply(id) {
+		replies.push(buildReply(id));
+		inboxItems.unshift({ id, replyId: id, postId: 'first', read: false });
+		const data = { threadId: 'first', notificationId: id };
+		pushMessages.push({ id, title: 'New reply', body: 'Text', data });
+	}
+	return { routes, inboxItems, addReply };
+}
+
+async function emitReplyEvents() {
+	const socket = io.mock.results.at(-1).value;
+	act(() => {
+		socket.emit('reply', { postId: 'first' });
+		socket.emit('push');
+	});
+	await advanceTime();
+}
+
+async function setForeground(isForeground) {
+	act(() => focusManager.setFocused(isForeground));
 	await advanceTime();
 }
 
@@ -40,6 +87,7 @@ describe('the community', () => {
 		});
 		await renderApp({ path: '/spaces/space', routes: { 'GET /spaces/space/posts': getFeed } });
 		expect(await screen.findByText('Text of older')).toBeOnTheScreen();
+		expect(screen.getByText('2 conversations')).toBeOnTheScreen();
 		expect(screen.getAllByText('3 hours ago')).toHaveLength(2);
 		expect(screen.getByText(/read-only until it has a moderator/)).toBeOnTheScreen();
 		expect(screen.queryByRole('button', { name: 'New post' })).toBeNull();
@@ -87,5 +135,31 @@ describe('the community', () => {
 			anonymous: true,
 		};
 		expect(sentPosts).toStrictEqual([expectedPost, expectedPost]);
+	});
+
+	it('notifies of a reply to the open thread only while the app is in the background', async () => {
+		notificationCenter.isAuthorized = true;
+		const { routes, inboxItems, addReply } = createThreadServer({ isFollowing: true });
+		await renderApp({ path: '/threads/first', routes });
+
+		await setForeground(false);
+		addReply('background');
+		await emitReplyEvents();
+		expect([inboxItems.length, notificationCenter.displayed.size]).toEqual([1, 1]);
+		await setForeground(true);
+		expect([inboxItems.length, notificationCenter.displayed.size]).toEqual([0, 0]);
+
+		addReply('foreground');
+		await emitReplyEvents();
+		expect(screen.getByText('Text of foreground')).toBeOnTheScreen();
+		expect(inboxItems).toEqual([]);
+		expect(fakeNotifeeModule.displayNotification).toHaveBeenCalledTimes(1);
+	});
+
+	it('marks the Inbox items of an unfollowed thread as read', async () => {
+		const { routes, inboxItems, addReply } = createThreadServer({ isFollowing: false });
+		addReply('unread');
+		await renderApp({ path: '/threads/first', routes });
+		expect(inboxItems).toEqual([]);
 	});
 });

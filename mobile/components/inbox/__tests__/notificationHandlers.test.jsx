@@ -25,6 +25,7 @@ describe('registerNotificationHandlers', () => {
 		await renderApp({ routes: { [`GET /posts/${THREAD_ID}`]: getThread } });
 		await advanceTime();
 		expect(getThread).toHaveBeenCalled();
+		expect(screen.getByText('This is no longer available')).toBeOnTheScreen();
 
 		act(() => router.back());
 		await advanceTime();
