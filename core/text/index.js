@@ -1,1 +1,2 @@
+export { collapseBlankLines } from './collapseBlankLines.js';
 export { createExcerpt } from './createExcerpt.js';

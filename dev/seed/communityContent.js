@@ -47,7 +47,7 @@ export const THREADS = [
 			{
 				author: 'tomas',
 				ageHours: 4,
-				body: 'A card that says "Migraine, can’t talk, I’m okay" to hold up for my housemates.',
+				body: 'A card that says “Migraine, can’t talk, I’m okay” to hold up for my housemates.',
 			},
 		],
 	},

@@ -1,3 +1,4 @@
+import { collapseBlankLines } from '@fernshade/core/text';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
@@ -28,7 +29,7 @@ export default memo(function PostCard({ post, isHighlighted, footer, onOpenMenu 
 			{post.state === 'visible' ? (
 				<>
 					<PostHeader post={post} accessory={menuButton} />
-					<Text selectable>{post.body}</Text>
+					<Text selectable>{collapseBlankLines(post.body)}</Text>
 					{isReply && post.isSaved && (
 						<IconLabel icon={BookmarkCheck} tone="primary" label={t('actions.saved')} />
 					)}

@@ -19,7 +19,7 @@ export default function ReplyCard({ notification }) {
 			<Quotation
 				label={t('conversationIn', { spaceName })}
 				text={threadExcerpt}
-				numberOfLines={1}
+				numberOfLines={2}
 			/>
 		</InboxItemCard>
 	);

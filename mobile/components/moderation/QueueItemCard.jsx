@@ -1,3 +1,4 @@
+import { collapseBlankLines, createExcerpt } from '@fernshade/core/text';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -55,14 +56,14 @@ export default function QueueItemCard({ item, isOffline, onSuspend }) {
 				{thread && (
 					<Quotation
 						label={t('inReplyTo', { name: thread.author.displayName })}
-						text={thread.body ?? t('community:post.deleted')}
+						text={createExcerpt(thread.body) ?? t('community:post.deleted')}
 						numberOfLines={CONTEXT_LINE_COUNT}
 					/>
 				)}
 				<View className="gap-2">
 					<PostHeader post={post} />
 					<Text tone={post.body ? 'default' : 'muted'}>
-						{post.body ?? t('community:post.deleted')}
+						{collapseBlankLines(post.body ?? t('community:post.deleted'))}
 					</Text>
 				</View>
 				{earlierBodies.map((body) => (
@@ -70,7 +71,7 @@ export default function QueueItemCard({ item, isOffline, onSuspend }) {
 						key={body}
 						label={t('reportedText')}
 						labelTone="pain"
-						text={body}
+						text={collapseBlankLines(body)}
 						tone="default"
 					/>
 				))}

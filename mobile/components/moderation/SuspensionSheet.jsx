@@ -1,4 +1,5 @@
 import { SUSPENSION_DAYS } from '@fernshade/core/schemas';
+import { createExcerpt } from '@fernshade/core/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PostHeader from '@/components/community/PostHeader';
@@ -40,7 +41,7 @@ export default function SuspensionSheet({ post, onClose }) {
 		>
 			<Card>
 				<PostHeader post={post} />
-				{Boolean(post.body) && <Text numberOfLines={2}>{post.body}</Text>}
+				{Boolean(post.body) && <Text numberOfLines={2}>{createExcerpt(post.body)}</Text>}
 			</Card>
 			<Field label={t('duration')}>
 				<SegmentedControl

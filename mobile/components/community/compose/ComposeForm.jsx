@@ -1,4 +1,5 @@
 import { countCharacters, MAX_POST_LENGTH } from '@fernshade/core/schemas';
+import { createExcerpt } from '@fernshade/core/text';
 import { useNavigation } from 'expo-router';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Lock from 'lucide-react-native/icons/lock';
@@ -110,7 +111,7 @@ export default function ComposeForm({ target, storedDraft }) {
 		>
 			{restriction && <Banner {...restriction} />}
 			{mode === 'reply' && thread.state === 'visible' && (
-				<Quotation text={thread.body} numberOfLines={2} />
+				<Quotation text={createExcerpt(thread.body)} numberOfLines={2} />
 			)}
 			<AuthorCard
 				target={target}
