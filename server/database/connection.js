@@ -4,8 +4,12 @@ import pg from 'pg';
 import { isDatabaseUnavailable } from './isDatabaseUnavailable.js';
 
 const CONNECTION_TIMEOUT_MS = 8000;
-const QUERY_TIMEOUT_MS = 30_000;
+export const QUERY_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
+// The query timeout ends only the client's wait. PostgreSQL would keep a blocked query's connection
+// until the lock is free, and the locks of a client that vanished until TCP gives up, hours later.
+// These are statements because connection poolers refuse unknown startup parameters.
+const SESSION_SETTINGS = "set lock_timeout = '8s'; set idle_in_transaction_session_timeout = '30s'";
 
 // pg reads its default user name from USER, which containers and service managers may not set.
 pg.defaults.user ??= userInfo().username;
@@ -42,6 +46,7 @@ export function connectDatabase(databaseUrl, { logger }) {
 		query_timeout: QUERY_TIMEOUT_MS,
 		keepAlive: true,
 		keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+		onConnect: (client) => client.query(SESSION_SETTINGS),
 	});
 	// Without listeners these events would end the process. The pool reports idle connections only.
 	const logConnectionError = (error) => logger.warn({ error }, 'Database connection failed');

@@ -1,6 +1,7 @@
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (operator intervention); 25006 is a
-// write to a standby after a failover; 3D000 and 55000 occur while a backup is being restored.
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|53...|57...|25006|3D000|55000)$/;
+// write to a standby after a failover; 3D000 and 55000 occur while a backup is being restored;
+// 25P03 and 55P03 are the idle transaction and lock timeouts.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|53...|57...|25006|25P03|3D000|55000|55P03)$/;
 const NETWORK_ERROR_CODES = new Set([
 	'EAI_AGAIN',
 	'ECONNREFUSED',

@@ -1,5 +1,7 @@
-import { sql } from 'drizzle-orm';
 import { Router } from 'express';
+import { HttpError } from './HttpError.js';
+
+export const HEALTH_QUERY_TIMEOUT_MS = 5000;
 
 /**
  * Creates `GET /health`, which answers 200 when the database does and 503 otherwise.
@@ -9,7 +11,11 @@ import { Router } from 'express';
  */
 export function createHealthRouter({ database }) {
 	return Router().get('/health', async (_request, response) => {
-		await database.execute(sql`select 1`);
+		try {
+			await database.$client.query({ text: 'select 1', query_timeout: HEALTH_QUERY_TIMEOUT_MS });
+		} catch (cause) {
+			throw new HttpError(503, 'service_unavailable', 'The database is unavailable', { cause });
+		}
 		response.json({ status: 'ok' });
 	});
 }

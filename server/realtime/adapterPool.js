@@ -1,6 +1,8 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 
+export const HEARTBEAT_INTERVAL_MS = 30_000;
+
 /**
  * The pool that the Socket.IO adapter sees. Its LISTEN connection is opened outside the shared
  * pool, because the adapter neither handles that connection's errors nor releases it after one.
@@ -10,6 +12,7 @@ export class AdapterPool extends EventEmitter {
 	#pool;
 	#logger;
 	#listenerClient;
+	#heartbeatTimer;
 	#isClosed = false;
 
 	/**
@@ -30,16 +33,32 @@ export class AdapterPool extends EventEmitter {
 		// A rejection would make the adapter schedule another attempt, even after it is closed.
 		if (this.#isClosed) return new Promise(() => {});
 
+		clearInterval(this.#heartbeatTimer);
 		const client = new pg.Client(this.#pool.options);
 		this.#listenerClient = client;
-		client.on('error', (error) => this.#logger.warn({ error }, 'LISTEN connection failed'));
-		client.once('drain', () => this.emit('listening'));
+		const handleFailure = (error) => {
+			this.#logger.warn({ error }, 'LISTEN connection failed');
+			client.end();
+		};
+		client.on('error', handleFailure);
 		await client.connect();
-		return Object.assign(client, { release: () => {} });
+
+		// The connection only receives, so nothing else would reveal that it hangs.
+		const sendHeartbeat = () => client.query('select 1').catch(handleFailure);
+		this.#heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS).unref();
+
+		return {
+			on: (event, listener) => client.on(event, listener),
+			removeAllListeners: (event) => client.removeAllListeners(event),
+			release: () => {},
+			// The adapter reconnects after a rejection and again on `end`, which would duplicate events.
+			query: (text) => client.query(text).then(() => this.emit('listening'), handleFailure),
+		};
 	}
 
 	async close() {
 		this.#isClosed = true;
+		clearInterval(this.#heartbeatTimer);
 		await this.#listenerClient.end();
 	}
 }

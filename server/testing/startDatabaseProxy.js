@@ -4,10 +4,12 @@ import pg from 'pg';
 
 /**
  * Starts a loopback proxy in front of PostgreSQL. `setAvailability(false)` drops its connections
- * and every new one, which simulates an outage.
+ * and every new one, which simulates an outage. `suspendConnections()` makes the open connections
+ * hang, and resolves when one of them next sends a query.
  *
  * @param {string} targetUrl
- * @returns {Promise<{ databaseUrl: string, setAvailability: Function, close: () => void }>}
+ * @returns {Promise<{ databaseUrl: string, setAvailability: Function, suspendConnections: Function,
+ *   close: () => void }>}
  */
 export async function startDatabaseProxy(targetUrl) {
 	const { host, port, user, password, database } = new pg.Client(targetUrl);
@@ -34,10 +36,17 @@ export async function startDatabaseProxy(targetUrl) {
 		if (!isAvailable) for (const socket of clientSockets) socket.destroy();
 	}
 
+	function suspendConnections() {
+		return new Promise((resolve) => {
+			for (const socket of clientSockets) socket.unpipe().on('data', resolve).resume();
+		});
+	}
+
 	const credentials = [user, password ?? ''].map(encodeURIComponent).join(':');
 	return {
 		databaseUrl: `postgres://${credentials}@127.0.0.1:${proxy.address().port}/${database}`,
 		setAvailability,
+		suspendConnections,
 		close() {
 			setAvailability(false);
 			proxy.close();
