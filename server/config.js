@@ -22,13 +22,13 @@ const SERVER_VARIABLES = {
 	databaseUrl: {
 		name: 'DATABASE_URL',
 		schema: z.url({ protocol: /^postgres(ql)?$/ }),
-		expected: 'a postgres:// URL',
+		expected: 'a postgres:// URL, with any password percent-encoded',
 	},
 	serverSecret: { name: 'SERVER_SECRET', ...secretVariable },
 	smtpUrl: {
 		name: 'SMTP_URL',
 		schema: z.url({ protocol: /^smtps?$/, hostname: /./ }),
-		expected: 'an smtp:// or smtps:// URL',
+		expected: 'an smtp:// or smtps:// URL, with any password percent-encoded',
 	},
 	mailFrom: {
 		name: 'MAIL_FROM',

@@ -6,8 +6,9 @@ import { rotateSyncEpochCommand } from '../sync/commands.js';
 
 /**
  * The operator's commands. Each is `{ name, usage?, description, options?, allowPositionals?, run }`,
- * with `options` as in `util.parseArgs`. `run({ database, clock, logger, environment }, { values,
- * positionals })` returns the text to print, or throws an Error whose message is printed.
+ * with `options` as in `util.parseArgs`; one without a default is required.
+ * `run({ database, clock, logger, environment }, { values, positionals })` returns the text to
+ * print, or throws an Error whose message is printed.
  */
 export const ADMIN_COMMANDS = [
 	// One line per command.

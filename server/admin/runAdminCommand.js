@@ -5,11 +5,20 @@ import { migrateDatabase } from '../database/migrateDatabase.js';
 import { createLogger } from '../logging/createLogger.js';
 import { ADMIN_COMMANDS } from './commands.js';
 
-function formatUsage() {
-	const entries = ADMIN_COMMANDS.map(
+function formatUsage(commands = ADMIN_COMMANDS) {
+	const entries = commands.map(
 		({ name, usage = '', description }) => `  ${`${name} ${usage}`.trim()}\n      ${description}`,
 	);
 	return ['Usage: npm run admin -- COMMAND', '', ...entries].join('\n');
+}
+
+function parseCommandArguments(command, args) {
+	const { options = {}, allowPositionals = false } = command;
+	const parsedArguments = parseArgs({ args, options, allowPositionals });
+	const missingName = Object.keys(options).find((name) => !(name in parsedArguments.values));
+	if (missingName)
+		throw new Error(`--${missingName}: the option is required\n\n${formatUsage([command])}`);
+	return parsedArguments;
 }
 
 /**
@@ -20,7 +29,7 @@ function formatUsage() {
  * @returns {Promise<string>} The text to print.
  */
 export async function runAdminCommand([name, ...args], { environment, clock }) {
-	if (name === '--help' || name === 'help') return formatUsage();
+	if (name === 'help' || [name, ...args].includes('--help')) return formatUsage();
 	const command = ADMIN_COMMANDS.find((candidate) => candidate.name === name);
 	if (!command) {
 		throw new Error(
@@ -28,8 +37,7 @@ export async function runAdminCommand([name, ...args], { environment, clock }) {
 		);
 	}
 
-	const { options = {}, allowPositionals = false } = command;
-	const parsedArguments = parseArgs({ args, options, allowPositionals });
+	const parsedArguments = parseCommandArguments(command, args);
 	const { databaseUrl } = readConfig(environment, ['databaseUrl']);
 	const logger = createLogger({ level: 'warn' });
 	const database = connectDatabase(databaseUrl, { logger });

@@ -44,11 +44,11 @@ const confirmationFormSchema = z.extend(sessionRequestSchema, {
 	shouldDeletePostBodies: z.prefault(z.stringbool(), 'off'),
 });
 
-function renderForm(response, templateName, errors = {}) {
+function renderForm(response, templateName, { errors = {}, values = response.req.body } = {}) {
 	renderPage(response, templateName, {
 		...ACCOUNT_DELETION_INFORMATION,
 		codeLifetimeMinutes: CODE_LIFETIME_MINUTES,
-		values: response.req.body,
+		values,
 		errors,
 	});
 }
@@ -59,18 +59,16 @@ function createFormHandler({ logger }, { templateName, schema }, onSubmit) {
 		const result = schema.safeParse(request.body ?? {});
 		if (!result.success) {
 			const errors = result.error.issues.map(({ path: [name] }) => [name, FIELD_ERRORS[name]]);
-			renderForm(response.status(400), templateName, Object.fromEntries(errors));
+			renderForm(response.status(400), templateName, { errors: Object.fromEntries(errors) });
 			return;
 		}
 		try {
 			await onSubmit({ ...result.data, ip: request.ip, purpose: PURPOSE }, response);
 		} catch (error) {
 			const { status, code, headers } = reportError(logger, error);
-			renderForm(
-				response.status(status).set(headers),
-				templateName,
-				ERRORS_BY_CODE[code] ?? SERVER_ERRORS,
-			);
+			renderForm(response.status(status).set(headers), templateName, {
+				errors: ERRORS_BY_CODE[code] ?? SERVER_ERRORS,
+			});
 		}
 	};
 }
@@ -87,7 +85,8 @@ export function createDeletionPageRouter(services) {
 
 	async function sendCode(codeRequest, response) {
 		await sendEmailCode(services, codeRequest);
-		renderForm(response, confirmationForm.templateName);
+		const values = { ...response.req.body, code: '' };
+		renderForm(response, confirmationForm.templateName, { values });
 	}
 
 	async function confirmDeletion({ shouldDeletePostBodies, ...attempt }, response) {

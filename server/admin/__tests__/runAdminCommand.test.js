@@ -20,7 +20,9 @@ describe('runAdminCommand', () => {
 		return runAdminCommand(commandLine, { environment, clock: createTestClock() });
 	}
 
-	it('explains an unknown command, an unknown option and a missing variable', async () => {
+	it('explains an unknown command, an unknown or missing option and a missing variable', async () => {
+		assert.match(await runCommand(['create-space', '--help']), /create-space --name NAME/);
+		await assert.rejects(runCommand(['create-space']), /--name: .* required\n\nUsage/);
 		assert.match(await runCommand(['--help']), /rotate-sync-epoch/);
 		await assert.rejects(runCommand(['rotate']), /Unknown command "rotate"\n\nUsage/);
 		await assert.rejects(runCommand(['rotate-sync-epoch', '--force']), /--force/);

@@ -103,6 +103,12 @@ describe('createDeletionPageRouter', () => {
 		assert.equal((await confirmDeletion(credentials)).status, 200);
 	});
 
+	it('clears only the replaced code when a new one is sent', async () => {
+		const fields = { email: 'resend@fernshade.test', code: '12345678', confirmation: 'DELETE' };
+		const { html } = await submitForm('/delete-account', fields);
+		assert.match(html, /name="code" value="".*name="confirmation" value="DELETE"/s);
+	});
+
 	it('accepts a code only for the purpose that its mail states', async () => {
 		const { email } = await server.signIn();
 		assertErrorResponse(
