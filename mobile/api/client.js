@@ -29,7 +29,13 @@ export function createApiClient({ apiUrl, token, onUnauthorized }) {
 		headers: token ? { Authorization: `Bearer ${token}` } : {},
 	});
 	client.interceptors.response.use(
-		(response) => response.data,
+		(response) => {
+			// A proxy may answer 200 with a maintenance page, which must not count as a success.
+			if (response.status !== 204 && typeof response.data === 'string') {
+				throw new ApiError({ response, message: 'The response body is not JSON' });
+			}
+			return response.data;
+		},
 		(axiosError) => {
 			const error = new ApiError(axiosError);
 			if (error.status === 401) onUnauthorized?.(error);
