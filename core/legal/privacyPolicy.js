@@ -17,7 +17,7 @@ export const PRIVACY_POLICY = {
 		{
 			heading: 'Your email address',
 			paragraphs: [
-				'We use your address only to send a code when you ask for one, and our mail provider handles it to deliver that email. We do not store it. We keep a one-way fingerprint that recognizes the address the next time you type it.',
+				'We use your address only to send a code when you ask for one, and our mail provider handles it to deliver that email. It is saved only on your phone. Our server keeps a one-way fingerprint that recognizes the address the next time you type it.',
 			],
 			items: [],
 		},

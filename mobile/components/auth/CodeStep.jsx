@@ -1,5 +1,4 @@
 import { sessionRequestSchema } from '@fernshade/core/schemas';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import BoundField from '@/components/ui/BoundField';
 import Button from '@/components/ui/Button';
@@ -9,16 +8,17 @@ import { useSession } from '@/context/SessionContext';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/stores/toastStore';
 import { describeSignInError } from './describeSignInError';
+import { useSignInRequest } from './useSignInRequest';
 
 export default function CodeStep({ email, onBack }) {
 	const { t } = useTranslation('auth');
 	const form = useSchemaForm(sessionRequestSchema, { email, code: '' });
 	const showError = (error) => form.setError('code', { message: describeSignInError(error) });
-	const signIn = useMutation({
+	const signIn = useSignInRequest({
 		mutationFn: useSession((session) => session.signIn),
 		onError: showError,
 	});
-	const resend = useMutation({
+	const resend = useSignInRequest({
 		mutationFn: useSession((session) => session.requestCode),
 		onSuccess: () => {
 			form.reset();
@@ -26,7 +26,7 @@ export default function CodeStep({ email, onBack }) {
 		},
 		onError: showError,
 	});
-	const submit = form.handleSubmit((values) => signIn.mutate(values));
+	const submit = form.handleSubmit((values) => signIn.sendRequest(values));
 
 	return (
 		<Screen
@@ -50,7 +50,7 @@ export default function CodeStep({ email, onBack }) {
 				variant="link"
 				label={t('code.resend')}
 				isBusy={resend.isPending}
-				onPress={() => resend.mutate(email)}
+				onPress={() => resend.sendRequest(email)}
 				className="self-start"
 			/>
 		</Screen>

@@ -1,5 +1,4 @@
 import { codeRequestSchema } from '@fernshade/core/schemas';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import BoundField from '@/components/ui/BoundField';
 import Button from '@/components/ui/Button';
@@ -8,16 +7,17 @@ import Text from '@/components/ui/Text';
 import { useSession } from '@/context/SessionContext';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { describeSignInError } from './describeSignInError';
+import { useSignInRequest } from './useSignInRequest';
 
 export default function EmailStep({ email, onCodeSent }) {
 	const { t } = useTranslation('auth');
 	const form = useSchemaForm(codeRequestSchema, { email });
-	const codeRequest = useMutation({
+	const codeRequest = useSignInRequest({
 		mutationFn: useSession((session) => session.requestCode),
 		onSuccess: (_result, sentEmail) => onCodeSent(sentEmail),
 		onError: (error) => form.setError('email', { message: describeSignInError(error) }),
 	});
-	const submit = form.handleSubmit((values) => codeRequest.mutate(values.email));
+	const submit = form.handleSubmit((values) => codeRequest.sendRequest(values.email));
 
 	return (
 		<Screen

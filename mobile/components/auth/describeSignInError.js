@@ -9,6 +9,7 @@ import { describeError } from '@/lib/describeError';
  */
 export function describeSignInError(error) {
 	if (error.code === 'invalid_code') return i18next.t('auth:code.invalid');
+	if (error.code === 'undeliverable_email') return i18next.t('auth:email.undeliverable');
 	const retryAfterSeconds = error.details?.retryAfterSeconds;
 	if (!retryAfterSeconds) return describeError(error);
 	return i18next.t('auth:rateLimited', { count: Math.ceil(retryAfterSeconds / 60) });

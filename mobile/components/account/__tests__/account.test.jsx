@@ -1,14 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '@/testing/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { advanceTime, pressButton, renderApp } from '@/testing/renderApp';
 
 describe('the account screens', () => {
-	it('show the sync status, sign out, and name the wait after too many codes', async () => {
-		const error = { code: 'rate_limited', retryAfterSeconds: 1441 };
+	it('show the sync status, sign out, and explain each refused code request', async () => {
+		const codeResponses = [
+			{ status: 429, body: { error: { code: 'rate_limited', retryAfterSeconds: 1441 } } },
+			{ status: 400, body: { error: { code: 'undeliverable_email' } } },
+			{ status: 204 },
+		];
 		const { services } = await renderApp({
 			path: '/account',
 			routes: {
 				'DELETE /auth/session': () => ({ status: 204 }),
-				'POST /auth/code': () => ({ status: 429, body: { error } }),
+				'POST /auth/code': () => codeResponses.shift(),
 			},
 		});
 		expect(screen.getByText('Up to date')).toBeOnTheScreen();
@@ -21,8 +26,18 @@ describe('the account screens', () => {
 
 		await pressButton('Sign in with email');
 		fireEvent.changeText(screen.getByLabelText('Email address'), 'member@fernshade.test');
+		fireEvent(screen.getByLabelText('Email address'), 'submitEditing');
 		await pressButton('Send code');
+		expect(codeResponses).toHaveLength(2);
 		expect(screen.getByText(/try again in 25 minutes/)).toBeOnTheScreen();
+		await pressButton('Send code');
+		expect(screen.getByText(/^We could not send to this address/)).toBeOnTheScreen();
+
+		await pressButton('Send code');
+		expect(screen.getByText('Check your email')).toBeOnTheScreen();
+		act(() => router.back());
+		await advanceTime();
+		expect(screen.getByLabelText('Email address')).toHaveDisplayValue('member@fernshade.test');
 	});
 
 	it('delete the account only once DELETE is typed', async () => {
