@@ -54,7 +54,8 @@ async function pickTextFile({ maxBytes }) {
 	const cachedCopy = new File(uri);
 	try {
 		checkFileSize(cachedCopy.size, maxBytes);
-		return { fileName: name, text: await cachedCopy.text() };
+		// On iOS `text()` rejects invalid UTF-8, whereas the importer explains it from U+FFFD.
+		return { fileName: name, text: new TextDecoder().decode(await cachedCopy.bytes()) };
 	} finally {
 		cachedCopy.delete();
 	}

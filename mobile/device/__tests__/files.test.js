@@ -73,13 +73,18 @@ describe('pickTextFile', () => {
 		expect(cachedCopy.exists).toBe(false);
 	});
 
+	it('replaces bytes that are not UTF-8', async () => {
+		mockPickedFile(Uint8Array.from(Buffer.from('café,1', 'latin1')));
+		expect((await files.pickTextFile({ maxBytes: 6 })).text).toBe('caf\uFFFD,1');
+	});
+
 	it('refuses a larger file without reading it', async () => {
 		const cachedCopy = mockPickedFile('café');
-		const readText = jest.spyOn(File.prototype, 'text');
+		const readBytes = jest.spyOn(File.prototype, 'bytes');
 		await expect(files.pickTextFile({ maxBytes: 4 })).rejects.toMatchObject({
 			code: 'file_too_large',
 		});
-		expect(readText).not.toHaveBeenCalled();
+		expect(readBytes).not.toHaveBeenCalled();
 		expect(cachedCopy.exists).toBe(false);
 	});
 
