@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE, MAX_PUSH_RECORD_COUNT } from '@fernshade/core/schemas';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createAppRoot } from '@/createAppRoot';
+import { splitIntoBatches } from '@/lib/collections';
 import { hideToast } from '@/stores/toastStore';
 import { createMemorySyncServer } from '../../dev/sync/memorySyncServer';
 import { createTestServices } from './createTestServices';
@@ -26,10 +27,11 @@ function installApiStub({ user, syncServer, routes }) {
 }
 
 /**
- * Renders the production root for a signed-in member, on fake timers, and waits for the tabs.
+ * Renders the production root on fake timers and waits for the first screen.
  *
  * @param {object} [options]
  * @param {string} [options.path] - Opened after Home.
+ * @param {boolean} [options.isSignedIn]
  * @param {object} [options.profile]
  * @param {object[]} [options.records] - On the in-memory sync server; ids and versions are optional.
  * @param {Record<string, Function>} [options.routes] - `'GET /spaces': (body, params) => ({ status, body })`.
@@ -39,6 +41,7 @@ function installApiStub({ user, syncServer, routes }) {
  */
 export async function renderApp({
 	path,
+	isSignedIn = true,
 	profile,
 	records = [],
 	routes,
@@ -59,11 +62,10 @@ export async function renderApp({
 		deleted: false,
 		...record,
 	});
-	await syncServer.request('POST', '/sync/push', {
-		token,
-		body: { records: records.map(completeRecord) },
-	});
-	await services.secureStorage.setItem('session', JSON.stringify({ userId: user.id, token }));
+	for (const batch of splitIntoBatches(records.map(completeRecord), MAX_PUSH_RECORD_COUNT))
+		await syncServer.request('POST', '/sync/push', { token, body: { records: batch } });
+	if (isSignedIn)
+		await services.secureStorage.setItem('session', JSON.stringify({ userId: user.id, token }));
 	installApiStub({ user, syncServer, routes });
 	hideToast();
 
