@@ -69,6 +69,11 @@ test('onboarding saves each answer, asks for a permission only on its switch, an
 		});
 	const tablet = await openApp(await createMember({ email: member.email }), { path: '/check-ins' });
 	await expect(getSwitch(tablet, 'Check-in at 20:00')).toBeChecked();
+
+	await getSwitch(tablet, 'Check-in at 20:00').click();
+	for (const name of ['Add a check-in', 'Save']) await getButton(tablet, name).click();
+	await expect(tablet.getByRole('switch', { checked: true })).toHaveCount(1);
+	await expect(tablet.getByRole('switch')).toHaveCount(1);
 });
 
 test('one tap skips all of onboarding, offline too, and sets nothing', async ({ openApp }) => {

@@ -27,6 +27,7 @@ function ScheduleList({ schedules }) {
 	const { requestPermission } = useNotificationPermission();
 	const writeTracking = useTrackingWrite();
 	const [editedSchedule, setEditedSchedule] = useState(null);
+	const isNew = !editedSchedule?.updatedAt;
 	const closeEditor = () => setEditedSchedule(null);
 
 	// The id exists before the tap, so repeated taps write one record.
@@ -37,6 +38,14 @@ function ScheduleList({ schedules }) {
 		if (!isSaved) return;
 		closeEditor();
 		if (schedule.enabled) await requestPermission();
+	}
+
+	/** Adding a schedule that already exists turns that one on. */
+	function saveEditedSchedule(fields) {
+		const isDuplicate = ({ timeLocal, days }) =>
+			timeLocal === fields.timeLocal && days.join() === fields.days.join();
+		const { id } = (isNew && schedules.find(isDuplicate)) || editedSchedule;
+		return saveSchedule({ ...editedSchedule, ...fields, id });
 	}
 
 	async function deleteEditedSchedule() {
@@ -81,8 +90,8 @@ function ScheduleList({ schedules }) {
 			{editedSchedule && (
 				<ScheduleEditorSheet
 					schedule={editedSchedule}
-					onSave={(fields) => saveSchedule({ ...editedSchedule, ...fields })}
-					onDelete={editedSchedule.updatedAt ? deleteEditedSchedule : undefined}
+					onSave={saveEditedSchedule}
+					onDelete={isNew ? undefined : deleteEditedSchedule}
 					onClose={closeEditor}
 				/>
 			)}
