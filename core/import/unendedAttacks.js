@@ -1,7 +1,7 @@
 // An unended attack counts every later day as an attack day, and an import never invents an end.
 // So the member decides what happens to each one that is not evidently the ongoing attack.
 import { groupBy } from '../statistics/aggregation.js';
-import { isAttackOverdue } from '../statistics/index.js';
+import { getLastEventTime, isAttackOverdue } from '../statistics/index.js';
 import { compareEventTimes } from '../time/index.js';
 
 /**
@@ -59,13 +59,12 @@ export function listEndPrompts(attacks, { records, source, keepsOngoingAttack, n
 
 	return (keepsOngoingAttack ? unendedAttacks : selectStaleAttacks(attacks, now)).map((attack) => {
 		const children = recordsByAttackId.get(attack.id) ?? [];
-		const eventTimes = [attack.startAt, ...children.map((child) => child.at ?? child.takenAt)];
 		return {
 			attack,
 			painPoints: children
 				.filter(({ type }) => type === 'painPoint')
 				.sort((first, second) => compareEventTimes(first.at, second.at)),
-			lastEventAt: eventTimes.sort(compareEventTimes).at(-1),
+			lastEventAt: getLastEventTime(attack, children),
 			canContinue:
 				source === 'fernshade' && !keepsOngoingAttack && attack === unendedAttacks.at(-1),
 		};

@@ -41,6 +41,19 @@ export function isAttackOverdue({ status, startAt }, { now }) {
 }
 
 /**
+ * Returns the time of an attack's latest pain point or dose, or its start if none is later.
+ *
+ * @param {{ startAt: string }} attack
+ * @param {object[]} events - Its pain points and doses, in any order.
+ * @returns {string}
+ */
+export function getLastEventTime({ startAt }, events) {
+	return [startAt, ...events.map((event) => event.at ?? event.takenAt)]
+		.sort(compareEventTimes)
+		.at(-1);
+}
+
+/**
  * Computes the figures that need only the attacks' own fields.
  *
  * @param {object[]} attacks - Live, oldest first.

@@ -1,4 +1,4 @@
-export { isAttackOverdue, listAttackDates } from './attacks.js';
+export { getLastEventTime, isAttackOverdue, listAttackDates } from './attacks.js';
 export { computeStatistics } from './computeStatistics.js';
 export { getEarlySignsByAttackId, resolveEarlySigns } from './earlySigns.js';
 export { getMedicationNotice, reachesNoticeThreshold } from './medicationNotice.js';

@@ -1,4 +1,4 @@
-import { getEarlySignsByAttackId } from '@fernshade/core/statistics';
+import { getEarlySignsByAttackId, getLastEventTime } from '@fernshade/core/statistics';
 import { compareEventTimes, DAY_MS, getLocalDate } from '@fernshade/core/time';
 import { eq } from 'drizzle-orm';
 import { getValue } from './keyValueRepository';
@@ -54,12 +54,11 @@ export async function findFollowUpAttack(reader, now) {
  */
 export async function loadAttackEvents(reader, attack) {
 	const children = await selectRecords(reader, eq(records.attackId, attack.id));
-	const eventTimes = [attack.startAt, ...children.map((child) => child.at ?? child.takenAt)];
 	return {
 		attack,
 		painPoints: children.filter((child) => child.type === 'painPoint'),
 		doses: children.filter((child) => child.type === 'medicationDose'),
-		lastEventAt: eventTimes.sort(compareEventTimes).at(-1),
+		lastEventAt: getLastEventTime(attack, children),
 	};
 }
 

@@ -1,6 +1,3 @@
-import { findAttackEndIssue } from '@fernshade/core/schemas';
-import { compareEventTimes, getLocalDate, hasTimeOfDay } from '@fernshade/core/time';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
@@ -8,8 +5,8 @@ import DateTimeField from '@/components/ui/DateTimeField';
 import Sheet from '@/components/ui/Sheet';
 import Text from '@/components/ui/Text';
 import { endAttack } from '@/database/attackWrites';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
+import { useEndTimeField } from './useEndTimeField';
 
 /** Asks when an open attack ended and saves the answer. `skipAction`, `{ label, onPress }`, leaves it open. */
 export default function EndTimeSheet({
@@ -23,23 +20,12 @@ export default function EndTimeSheet({
 	onClose,
 }) {
 	const { t } = useTranslation('attacks');
-	const { formatDuration } = useFormatters();
 	const writeTracking = useTrackingWrite();
-	const [chosenEndAt, setChosenEndAt] = useState(null);
-
-	const hasActivity = compareEventTimes(lastEventAt, attack.startAt) > 0;
-	const endAt = chosenEndAt ?? (hasActivity ? lastEventAt : getLocalDate(attack.startAt));
-	const hasTime = hasTimeOfDay(endAt);
-	const issue = hasTime ? findAttackEndIssue({ ...attack, endAt }, { now, painPoints }) : null;
-	const hint =
-		hasTime &&
-		t(endAt === lastEventAt ? 'endPrompt.lastActivity' : 'editor.duration', {
-			duration: formatDuration(compareEventTimes(endAt, attack.startAt)),
-		});
+	const { fieldProps, validateEndAt } = useEndTimeField({ attack, painPoints, lastEventAt, now });
 
 	async function handleEnd() {
-		setChosenEndAt(endAt);
-		if (!hasTime || issue) return;
+		const endAt = validateEndAt();
+		if (!endAt) return;
 		const { isSaved } = await writeTracking((writer) => endAttack(writer, attack, endAt), {
 			undoMessage: t('ongoing.ended'),
 		});
@@ -58,14 +44,7 @@ export default function EndTimeSheet({
 			}
 		>
 			<Text tone="muted">{description}</Text>
-			<DateTimeField
-				label={t('fields.endAt')}
-				hint={hint}
-				value={endAt}
-				error={chosenEndAt && !hasTime && t('validation:time_required')}
-				issue={issue}
-				onChange={setChosenEndAt}
-			/>
+			<DateTimeField {...fieldProps} />
 		</Sheet>
 	);
 }

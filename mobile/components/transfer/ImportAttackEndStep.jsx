@@ -1,11 +1,11 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
+import { useEndTimeField } from '@/components/attacks/useEndTimeField';
 import Button from '@/components/ui/Button';
 import ButtonRow from '@/components/ui/ButtonRow';
 import DateTimeField from '@/components/ui/DateTimeField';
 import EmptyState from '@/components/ui/EmptyState';
 import Tag from '@/components/ui/Tag';
-import { useEndTimeField } from '@/hooks/useEndTimeField';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGetNow } from '@/hooks/useGetNow';
 import ImportLayout from './ImportLayout';

@@ -2,7 +2,7 @@ import { findAttackEndIssue } from '@fernshade/core/schemas';
 import { compareEventTimes, getLocalDate, hasTimeOfDay } from '@fernshade/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from './useFormatters';
+import { useFormatters } from '@/hooks/useFormatters';
 
 /**
  * Holds the state of a `DateTimeField` for the end of an unended attack. It starts at the attack's
