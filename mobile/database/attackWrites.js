@@ -33,11 +33,13 @@ export async function getNextEventTime(writer, attack) {
 export async function startAttack(writer) {
 	const ongoingAttack = await findOngoingAttack(writer.transaction);
 	if (ongoingAttack) return { attack: ongoingAttack, isNew: false };
-	return { attack: await createAttack(writer, { startAt: writer.now }), isNew: true };
+	const attack = await writer.create('attack', { startAt: writer.now, status: 'in_progress' });
+	return { attack, isNew: true };
 }
 
 /**
- * Creates an attack, with a pain point at its start when `painLevel` is given.
+ * Creates a past attack, with a pain point at its start when `painLevel` is given. The doses in its
+ * window that have no attack are attached to it.
  *
  * @param {object} writer
  * @param {{ startAt: string, endAt?: string | null, painLevel?: number | null }} fields
@@ -47,6 +49,7 @@ export async function createAttack(writer, { painLevel = null, ...fields }) {
 	const attack = await writer.create('attack', { ...fields, status: getStatus(fields.endAt) });
 	if (painLevel !== null)
 		await writer.create('painPoint', { attackId: attack.id, at: attack.startAt, level: painLevel });
+	await reassignAttackDoses(writer, attack);
 	return attack;
 }
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS, toEpochMs } from '@fernshade/core/time';
 import { createSeededStore } from '@/testing/createSeededStore';
 import { buildAttack, buildDose, buildRecord } from '../../../core/testing/recordBuilders';
-import { endAttack, updateAttack } from '../attackWrites';
+import { createAttack, endAttack, updateAttack } from '../attackWrites';
 import { listDosesOnDate, loadDoseEditor, loadRecentDoses } from '../doseRepository';
 import { dismissFollowUp, logDose, rateDose, saveDose, toggleAttackDose } from '../doseWrites';
 
@@ -128,6 +128,17 @@ describe('reassignAttackDoses', () => {
 			attack.id,
 			null,
 		]);
+	});
+
+	it('attaches the doses in the window of a new past attack', async () => {
+		const { store, listStored } = await createStore(
+			['07:00', '09:00', '12:01'].map((time) => buildDose(`2026-06-10T${time}:00Z`)),
+		);
+		const { result: attack } = await store.write((writer) =>
+			createAttack(writer, { startAt: '2026-06-10T08:00:00Z', endAt: '2026-06-10T12:00:00Z' }),
+		);
+		const doses = await listStored('medicationDose');
+		expect(doses.map(({ attackId }) => attackId)).toEqual([null, attack.id, null]);
 	});
 });
 
