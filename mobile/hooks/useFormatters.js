@@ -8,7 +8,10 @@ const formattersByServices = new WeakMap();
 export function useFormatters() {
 	const services = useServices();
 	if (!formattersByServices.has(services)) {
-		formattersByServices.set(services, createFormatters(services.getLocale(), i18next.t));
+		formattersByServices.set(
+			services,
+			createFormatters(services.getLocale(), i18next.t, services.clock),
+		);
 	}
 	return formattersByServices.get(services);
 }

@@ -6,6 +6,7 @@ import {
 	getLocalTime,
 	MINUTE_MS,
 	splitDuration,
+	toEventTime,
 } from '@fernshade/core/time';
 
 const DATE_STYLES = {
@@ -37,9 +38,10 @@ function getLanguageTag(regionCode) {
  *
  * @param {{ regionCode: string | null, uses24HourClock: boolean, firstWeekday: number }} locale
  * @param {import('i18next').TFunction} t
+ * @param {{ now: () => number }} clock
  * @returns {object} The formatters, with the fields of `locale` and its `languageTag`.
  */
-export function createFormatters(locale, t) {
+export function createFormatters(locale, t, clock) {
 	const languageTag = getLanguageTag(locale.regionCode);
 	const dateFormats = {};
 
@@ -51,6 +53,12 @@ export function createFormatters(locale, t) {
 			timeZone: 'UTC',
 		});
 		return dateFormats[style].format(Date.UTC(year, month - 1, day, 12));
+	}
+
+	/** Formats a day and month, with the year unless it is the current one. */
+	function formatShortDate(value) {
+		const isCurrentYear = value.slice(0, 4) === toEventTime(clock.now()).slice(0, 4);
+		return formatDate(value, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
 	}
 
 	/** Formats a date as "Today", "Yesterday" or a short date, with the year if it is not `today`'s. */
@@ -94,10 +102,11 @@ export function createFormatters(locale, t) {
 		...locale,
 		languageTag,
 		formatDate,
+		formatShortDate,
 		formatDay,
 		formatWallClock,
 		formatTime,
-		formatDateTime: (eventTime) => `${formatDate(eventTime, 'dayMonth')}, ${formatTime(eventTime)}`,
+		formatDateTime: (eventTime) => `${formatShortDate(eventTime)}, ${formatTime(eventTime)}`,
 		formatDuration,
 		formatElapsed,
 		formatChip,

@@ -4,8 +4,9 @@ import { createFormatters } from '../formatters';
 import { initializeI18n } from '../i18n';
 
 initializeI18n();
-const american = createFormatters({ regionCode: 'US', uses24HourClock: false }, i18next.t);
-const british = createFormatters({ regionCode: 'GB', uses24HourClock: true }, i18next.t);
+const clock = { now: () => Date.parse('2026-06-15T12:00:00Z') };
+const american = createFormatters({ regionCode: 'US', uses24HourClock: false }, i18next.t, clock);
+const british = createFormatters({ regionCode: 'GB', uses24HourClock: true }, i18next.t, clock);
 const normalizeSpaces = (text) => text.replace(/\s/g, ' ');
 
 describe('formatTime', () => {
@@ -25,9 +26,16 @@ describe('formatDate', () => {
 	it.each(['SA', 'TH'])(
 		'does not pass %s to Intl, which would change the calendar',
 		(regionCode) => {
-			expect(createFormatters({ regionCode }, i18next.t).languageTag).toBe('en-GB');
+			expect(createFormatters({ regionCode }, i18next.t, clock).languageTag).toBe('en-GB');
 		},
 	);
+});
+
+describe('formatDateTime', () => {
+	it('names the year unless it is the current one', () => {
+		expect(british.formatDateTime('2026-03-09T07:00:00Z')).toBe('9 Mar, 07:00');
+		expect(british.formatDateTime('2025-03-09T07:00:00Z')).toBe('9 Mar 2025, 07:00');
+	});
 });
 
 describe('formatElapsed', () => {
