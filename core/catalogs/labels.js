@@ -18,6 +18,7 @@ export const DRUG_CLASS_LABELS = {
 	snri: 'SNRI',
 	angiotensin_receptor_blocker: 'Angiotensin receptor blocker',
 	calcium_channel_blocker: 'Calcium channel blocker',
+	supplement: 'Supplement',
 };
 
 export const HELPED_LABELS = { yes: 'Yes', no: 'No', unsure: 'Unsure' };

@@ -21,7 +21,7 @@ describe('createMedicationDraft', () => {
 	});
 
 	it('presets no use for a drug used both ways or an unknown name', () => {
-		for (const name of ['Rimegepant', 'Nurtec ODT', 'Magnesium']) {
+		for (const name of ['Rimegepant', 'Nurtec ODT', 'Ginger']) {
 			assert.equal(createMedicationDraft(name).isAcute, null);
 		}
 	});

@@ -102,6 +102,10 @@ describe('parseImportText with Migraine Buddy rows', () => {
 		['1x Trokendi XR Capsule', 'antiseizure', false],
 		['1x Sumatriptan succinate Nasal Spray', 'triptan', true],
 		['1x Rimegepant sulfate 75mg Oral', 'gepant', true],
+		['1x Codeine phosphate 30mg Oral', 'opioid', true],
+		['1x Magnesium citrate 400mg Oral', 'supplement', false],
+		['1x Vitamin B2 400mg', 'supplement', false],
+		['1x CoQ10', 'supplement', false],
 		['1x Ibuprofen codeine tablets', null, true],
 	]) {
 		it(`finds the class and use of "${entry}"`, () => {

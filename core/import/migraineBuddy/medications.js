@@ -10,6 +10,7 @@ const ORAL_SUFFIX_PATTERN = / oral(?: tablet| capsule)?$/i;
 const QUALIFIERS = [
 	'sodium|potassium|succinate|benzoate|(?:di)?hydrochloride|hydrobromide|hcl|hbr|mesylate|malate',
 	'maleate|tartrate|sul(?:f|ph)ate|phosphate|tromethamine|cilexetil|lysine',
+	'citrate|oxide|chloride|(?:bis)?glycinate',
 	'oral|(?:intra)?nasal|subcutaneous|intramuscular|intravenous|sublingual|buccal|rectal',
 	'(?:tablet|capsule|caplet|wafer)s?|spray|injection|(?:auto-?)?injector|pen|suppository|solution',
 	'powder|odt|mlt|zmt|er|xr|xl|sr|la|extended[ -]release|(?:extra|regular) strength',
