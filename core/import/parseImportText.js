@@ -17,7 +17,7 @@ const CSV_EXPORT_PATTERN = new RegExp(
  * @typedef {object} ImportOptions
  * @property {string} now
  * @property {(epochMs: number) => number} getUtcOffsetMinutes - For rows without an offset.
- * @property {'dmy' | 'mdy'} [dateOrder] - Inferred from the file when omitted.
+ * @property {'dmy' | 'mdy' | 'ymd'} [dateOrder] - Inferred from the file when omitted.
  *
  * @typedef {object} SkippedRow
  * @property {string} reason - A code; further keys hold the values that its message names.

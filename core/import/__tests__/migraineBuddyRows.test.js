@@ -180,7 +180,22 @@ describe('parseImportText with Migraine Buddy rows', () => {
 			}
 		});
 
+		it('is requested when a two-digit year may come first', () => {
+			for (const rows of [createRows('24-11-16'), createRows('24/11/16', '24/11/20', '24/12/3')]) {
+				assert.throws(() => parseRows(rows), {
+					code: 'ambiguous_date_order',
+					details: { value: rows[0].Started, dmy: '2016-11-24', ymd: '2024-11-16' },
+				});
+			}
+		});
+
+		it('is day first when a leading year would be in the future or spread the dates', () => {
+			assert.equal(getFirstDate(createRows('16-11-24', '30-11-24')), '2024-11-16');
+			assert.equal(getFirstDate(createRows('16/11/24', '20/11/24')), '2024-11-16');
+		});
+
 		it('follows the dateOrder option', () => {
+			assert.equal(getFirstDate(createRows('24-11-16'), { dateOrder: 'ymd' }), '2024-11-16');
 			assert.equal(getFirstDate(createRows('4/05/22'), { dateOrder: 'dmy' }), '2022-05-04');
 			assert.equal(getFirstDate(createRows('4/05/22'), { dateOrder: 'mdy' }), '2022-04-05');
 		});

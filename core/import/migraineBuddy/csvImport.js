@@ -3,7 +3,7 @@ import { parseUniqueRows } from '../parseUniqueRows.js';
 import { createUnendedRow, selectStaleAttacks } from '../unendedAttacks.js';
 import { createRowParser, SOURCE } from './attackRow.js';
 import { findAttackTable } from './attackTable.js';
-import { inferDateOrder } from './startTimes.js';
+import { inferDateOrder } from './dateOrder.js';
 
 /**
  * Parses a Migraine Buddy CSV. Record ids derive from each row's wall-clock start, so the same
@@ -17,7 +17,7 @@ import { inferDateOrder } from './startTimes.js';
 export function* parseMigraineBuddyCsv(text, options) {
 	const { headers, rows } = findAttackTable(text);
 	const { getStartCell, parseRow } = createRowParser(headers);
-	const dateOrder = options.dateOrder ?? inferDateOrder(rows.map(getStartCell));
+	const dateOrder = options.dateOrder ?? inferDateOrder(rows.map(getStartCell), options.now);
 	const { validRows, skippedRows } = yield* parseUniqueRows(
 		rows.map((row) => ({ value: row, location: { rowNumber: row.rowNumber } })),
 		(row) => parseRow(row, { ...options, dateOrder }),

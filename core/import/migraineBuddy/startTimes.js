@@ -1,7 +1,8 @@
 // Reads `Started` as Migraine Buddy writes it in any region, and as spreadsheets save it again.
 import { MAX_YEAR, MIN_YEAR } from '../../schemas/index.js';
 import { DAY_MS, getOffsetMinutes, MINUTE_MS } from '../../time/index.js';
-import { ImportError } from '../ImportError.js';
+
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 
 const MAX_START_LENGTH = 60;
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
@@ -16,9 +17,10 @@ const TIME_PATTERN =
  * The wall clock that a cell means in each date order, as milliseconds since the epoch as if it
  * were UTC; null where that order gives no valid date.
  *
- * @typedef {{ dmy: number | null, mdy: number | null, offsetMinutes?: number }} StartCandidates
+ * @typedef {Record<'dmy' | 'mdy' | 'ymd', number | null> & { offsetMinutes?: number }} StartCandidates
  */
-const NO_CANDIDATES = { dmy: null, mdy: null };
+const createEqualCandidates = (timeMs) => ({ dmy: timeMs, mdy: timeMs, ymd: timeMs });
+const NO_CANDIDATES = createEqualCandidates(null);
 
 function parseYear(token) {
 	if (/^\d\d$/.test(token)) return Number(token) + (token < '70' ? 2000 : 1900);
@@ -43,14 +45,12 @@ function parseDate(text) {
 	if (tokens.length !== 3) return NO_CANDIDATES;
 
 	const [first, second, third] = tokens;
-	if (/^\d{4}$/.test(first)) {
-		const midnightMs = getMidnightMs(first, second, third);
-		return { dmy: midnightMs, mdy: midnightMs };
-	}
+	if (/^\d{4}$/.test(first)) return createEqualCandidates(getMidnightMs(first, second, third));
 	const dmy = getMidnightMs(third, second, first);
 	const mdy = getMidnightMs(third, first, second);
 	const hasMonthName = /^[a-z]/.test(first) || /^[a-z]/.test(second);
-	return hasMonthName ? { dmy: dmy ?? mdy, mdy: dmy ?? mdy } : { dmy, mdy };
+	if (hasMonthName) return createEqualCandidates(dmy ?? mdy);
+	return { dmy, mdy, ymd: getMidnightMs(first, second, third) };
 }
 
 function getMinuteOfDay(hour, minute, meridiem) {
@@ -59,7 +59,7 @@ function getMinuteOfDay(hour, minute, meridiem) {
 }
 
 /**
- * Parses a date and time to the minute, in both date orders.
+ * Parses a date and time to the minute, in each date order.
  *
  * @param {string} text - For example `11/16/24 13:12`, `16 Nov 2024 1:12 PM` or `45612.55`.
  * @returns {StartCandidates}
@@ -78,12 +78,13 @@ export function parseStart(text) {
 	const minuteOfDay = getMinuteOfDay(Number(hour), Number(minute), meridiem);
 	if (minuteOfDay === null) return NO_CANDIDATES;
 
-	const { dmy, mdy } = parseDate(match.input.slice(0, match.index));
+	const { dmy, mdy, ymd } = parseDate(match.input.slice(0, match.index));
 	const addTime = (midnightMs) =>
 		midnightMs === null ? null : midnightMs + minuteOfDay * MINUTE_MS;
 	return {
 		dmy: addTime(dmy),
 		mdy: addTime(mdy),
+		ymd: addTime(ymd),
 		offsetMinutes: zone && getOffsetMinutes(zone.toUpperCase()),
 	};
 }
@@ -95,34 +96,6 @@ export function parseStart(text) {
  * @returns {boolean}
  */
 export function isStartTime(text) {
-	const { dmy, mdy } = parseStart(text);
-	return dmy !== null || mdy !== null;
-}
-
-const formatDate = (wallClockMs) => new Date(wallClockMs).toISOString().slice(0, 10);
-
-/**
- * Infers the date order from all `Started` cells of a file.
- *
- * @param {string[]} values
- * @returns {'dmy' | 'mdy' | null} Null when no cell has two meanings.
- * @throws {ImportError} `ambiguous_date_order`, when a cell has two meanings and the others prove
- *   neither order, or both. Its details give that cell and its two dates.
- */
-export function inferDateOrder(values) {
-	const provenOrders = new Set();
-	let example = null;
-	for (const value of values) {
-		const { dmy, mdy } = parseStart(value);
-		if (dmy === mdy) continue;
-		if (dmy === null || mdy === null) provenOrders.add(dmy === null ? 'mdy' : 'dmy');
-		else example ??= { value, dmy: formatDate(dmy), mdy: formatDate(mdy) };
-	}
-	if (!example) return null;
-	if (provenOrders.size === 1) return [...provenOrders][0];
-	throw new ImportError(
-		'ambiguous_date_order',
-		`Started "${example.value}" is ${example.dmy} or ${example.mdy}; pass dateOrder`,
-		example,
-	);
+	const candidates = parseStart(text);
+	return DATE_ORDERS.some((dateOrder) => candidates[dateOrder] !== null);
 }

@@ -1,3 +1,4 @@
+import { DATE_ORDERS } from '@fernshade/core/import';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '@/components/ui/EmptyState';
@@ -5,8 +6,6 @@ import ListGroup from '@/components/ui/ListGroup';
 import ListRow from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
 import ImportLayout from './ImportLayout';
-
-const DATE_ORDERS = ['dmy', 'mdy'];
 
 export default function ImportDateOrderStep({ step: { example }, progress, setDateOrder }) {
 	const { t } = useTranslation('transfer');
@@ -16,7 +15,7 @@ export default function ImportDateOrderStep({ step: { example }, progress, setDa
 		<ImportLayout announcement={question} progress={progress}>
 			<EmptyState icon={CalendarDays} title={question} description={t('dateOrder.description')} />
 			<ListGroup>
-				{DATE_ORDERS.map((dateOrder) => (
+				{DATE_ORDERS.filter((dateOrder) => dateOrder in example).map((dateOrder) => (
 					<ListRow
 						key={dateOrder}
 						title={formatDate(example[dateOrder], 'full')}
