@@ -237,13 +237,24 @@ test('a past attack needs chosen times, is logged while another is in progress, 
 	await expect(page.getByRole('group', { name: 'Peak 5' })).toBeVisible();
 });
 
-test('deleting an attack asks first and can keep its dose', async ({ openApp }) => {
+test('deleting an attack asks first, ignores repeated taps and can keep its dose', async ({
+	openApp,
+}) => {
 	const [attack] = buildAttackRecords({ startHoursAgo: 5, endHoursAgo: 1 });
 	const page = await openApp(
 		await createMember({ records: [attack, buildDoseRecord(4, { attackId: attack.id })] }),
-		{ path: '/history' },
+		{ path: '/history', now: Date.now() },
 	);
 	await getButton(page, /Attack ·/).click();
+	await expect(getButton(page, 'Delete attack')).toBeVisible();
+	await page.clock.pauseAt(Date.now() + 60_000);
+	await getButton(page, 'Delete attack').click();
+	await getButton(page, 'Delete, but keep the dose').click({ force: true });
+	await page.clock.runFor(1000);
+	// Edit lies under Cancel.
+	await getButton(page, 'Cancel').dblclick();
+	await page.clock.resume();
+
 	await getButton(page, 'Delete attack').click();
 	await getButton(page, 'Delete, but keep the dose').click();
 	await expect(getButton(page, /^Sumatriptan 50 mg Outside an attack/)).toBeVisible();

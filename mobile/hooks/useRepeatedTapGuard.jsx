@@ -1,6 +1,6 @@
 import { Portal } from '@rn-primitives/portal';
 import { useId, useState } from 'react';
-import RepeatedTapGuard from '@/components/quickLog/RepeatedTapGuard';
+import RepeatedTapGuard from '@/components/ui/RepeatedTapGuard';
 
 /**
  * Absorbs the rest of a double tap on the whole screen, for an action that moves other controls to

@@ -14,7 +14,7 @@ import { useLogDose } from './useLogDose';
 export default function DoseSheet({ startTapGuard, onClose }) {
 	const { t } = useTranslation('medications');
 	const query = useTrackingQuery(loadMedicationOptions);
-	const logDose = useLogDose(startTapGuard);
+	const logDose = useLogDose();
 
 	async function handleSelect(medication) {
 		startTapGuard();

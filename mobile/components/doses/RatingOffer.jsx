@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import RepeatedTapGuard from '@/components/quickLog/RepeatedTapGuard';
 import Button from '@/components/ui/Button';
+import RepeatedTapGuard from '@/components/ui/RepeatedTapGuard';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';

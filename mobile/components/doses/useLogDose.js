@@ -10,10 +10,9 @@ import { showToast } from '@/stores/toastStore';
  * Returns a function that logs a dose now, with Undo. It first asks how the member takes a
  * medication whose `isAcute` is null.
  *
- * @param {() => void} onDialogClose - Called when that question is answered or cancelled.
  * @returns {(medication: object) => Promise<boolean>} Resolves to whether the dose is in the log.
  */
-export function useLogDose(onDialogClose) {
+export function useLogDose() {
 	const { t } = useTranslation('medications');
 	const { formatMedication } = useFormatters();
 	const writeTracking = useTrackingWrite();
@@ -23,7 +22,7 @@ export function useLogDose(onDialogClose) {
 			title: t('use.questionTitle', { name }),
 			description: t('use.questionDescription'),
 			actions: [true, false].map((value) => ({ value, label: t(`use.${getUseKey(value)}Answer`) })),
-		}).finally(onDialogClose);
+		});
 
 	return async (medication) => {
 		const name = formatMedication(medication);

@@ -6,6 +6,7 @@ import { useDeleteAttack } from '@/components/attacks/useDeleteAttack';
 import ChipSections from '@/components/chips/ChipSections';
 import DoseChips from '@/components/doses/DoseChips';
 import Button from '@/components/ui/Button';
+import RepeatedTapGuard from '@/components/ui/RepeatedTapGuard';
 import Screen from '@/components/ui/Screen';
 import { loadAttackDetail } from '@/database/attackRepository';
 import { deleteAttack } from '@/database/attackWrites';
@@ -15,7 +16,6 @@ import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
 import { goHome } from '@/lib/navigation';
 import FirstPainField from './FirstPainField';
-import RepeatedTapGuard from './RepeatedTapGuard';
 import StartTimeField from './StartTimeField';
 
 export default function QuickLogScreen({ startedAttack }) {

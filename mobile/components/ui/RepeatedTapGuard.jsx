@@ -3,7 +3,7 @@ import Pressable from '@/components/ui/Pressable';
 
 const TAP_INTERVAL_MS = 350;
 
-/** Absorbs a burst of taps that began on the previous screen, where the pain slider now is. */
+/** Covers its parent until the burst of taps that mounted it ends, so they press no new control. */
 export default function RepeatedTapGuard() {
 	const [tapCount, setTapCount] = useState(0);
 	const [isActive, setIsActive] = useState(true);
