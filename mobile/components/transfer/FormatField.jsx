@@ -1,12 +1,9 @@
 import Archive from 'lucide-react-native/icons/archive';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Table from 'lucide-react-native/icons/table';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Icon from '@/components/ui/Icon';
 import ListGroup from '@/components/ui/ListGroup';
-import ListRow from '@/components/ui/ListRow';
+import RadioRow from '@/components/ui/RadioRow';
 
 const FORMAT_ICONS = { csv: Table, json: Archive };
 
@@ -15,29 +12,18 @@ export default function FormatField({ value, onChange, disabled }) {
 	return (
 		<View role="radiogroup" aria-label={t('export.format')}>
 			<ListGroup>
-				{Object.entries(FORMAT_ICONS).map(([format, icon]) => {
-					const isSelected = format === value;
-					return (
-						<ListRow
-							key={format}
-							role="radio"
-							aria-checked={isSelected}
-							disabled={disabled}
-							icon={icon}
-							title={t(`export.${format}.title`)}
-							titleWeight="semibold"
-							description={t(`export.${format}.description`)}
-							control={
-								<Icon
-									as={isSelected ? CircleCheck : Circle}
-									tone={isSelected ? 'primary' : 'muted'}
-									size={24}
-								/>
-							}
-							onPress={() => onChange(format)}
-						/>
-					);
-				})}
+				{Object.entries(FORMAT_ICONS).map(([format, icon]) => (
+					<RadioRow
+						key={format}
+						icon={icon}
+						title={t(`export.${format}.title`)}
+						titleWeight="semibold"
+						description={t(`export.${format}.description`)}
+						isSelected={format === value}
+						disabled={disabled}
+						onPress={() => onChange(format)}
+					/>
+				))}
 			</ListGroup>
 		</View>
 	);
