@@ -93,6 +93,21 @@ test('Quick Log corrects one pain point by drag and keyboard, and keeps custom c
 	await expect(getText(page, 'Attack in progress')).toBeHidden();
 });
 
+test('Quick Log closes when another device deletes its attack', async ({ openApp }) => {
+	const member = await createMember();
+	const page = await openApp(member);
+	await getButton(page, 'Log attack').click();
+	const otherPage = await openApp(await createMember({ email: member.email }), {
+		path: '/history',
+	});
+	await getButton(otherPage, /Attack in progress/).click();
+	await getButton(otherPage, 'Delete attack').click();
+	await getButton(otherPage, 'Delete').click();
+
+	await expect(getText(page, 'That attack was deleted on another device')).toBeVisible();
+	await expect(getText(page, 'No attacks logged yet')).toBeVisible();
+});
+
 test('on a small phone, one-tap writes can be undone, and the follow-up saves as it goes', async ({
 	openApp,
 }) => {

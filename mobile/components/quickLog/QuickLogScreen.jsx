@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@fernshade/core/time';
 import { useIsFocused } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAttackAutosave } from '@/components/attacks/useAttackAutosave';
 import { useDeleteAttack } from '@/components/attacks/useDeleteAttack';
@@ -15,6 +16,7 @@ import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
 import { goHome } from '@/lib/navigation';
+import { showToast } from '@/stores/toastStore';
 import FirstPainField from './FirstPainField';
 import StartTimeField from './StartTimeField';
 
@@ -24,18 +26,23 @@ export default function QuickLogScreen({ startedAttack }) {
 	const canPinCard = useCanPinCard();
 	const writeTracking = useTrackingWrite();
 	const confirmAndDelete = useDeleteAttack();
+	const isDiscardedRef = useRef(false);
+	const query = useTrackingQuery(loadAttackDetail, { attackId: startedAttack.id });
+	const isDeleted = query.data === null;
 	// The first frame does not wait for a read: the attack was written a moment ago.
-	const detail = useTrackingQuery(loadAttackDetail, { attackId: startedAttack.id }).data ?? {
-		attack: startedAttack,
-		painPoints: [],
-		doses: [],
-	};
+	const detail = query.data ?? { attack: startedAttack, painPoints: [], doses: [] };
 	const { painPoints, doses } = detail;
 	const [attack, saveChanges] = useAttackAutosave(detail.attack);
 
 	useForegroundEffect((backgroundDurationMs) => {
 		if (isFocused && backgroundDurationMs >= MINUTE_MS) goHome();
 	});
+
+	useEffect(() => {
+		if (!isDeleted || !isFocused || isDiscardedRef.current) return;
+		showToast({ message: t('quickLog.deletedElsewhere') });
+		goHome();
+	}, [isDeleted, isFocused, t]);
 
 	async function deleteWithUndo() {
 		const { isSaved } = await writeTracking(
@@ -47,7 +54,8 @@ export default function QuickLogScreen({ startedAttack }) {
 
 	async function handleDiscard() {
 		const hasEvents = painPoints.length + doses.length > 0;
-		if (await (hasEvents ? confirmAndDelete(detail) : deleteWithUndo())) goHome();
+		isDiscardedRef.current = await (hasEvents ? confirmAndDelete(detail) : deleteWithUndo());
+		if (isDiscardedRef.current) goHome();
 	}
 
 	const painField = <FirstPainField attack={attack} storedLevel={painPoints[0]?.level} />;
