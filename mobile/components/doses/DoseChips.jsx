@@ -2,6 +2,7 @@ import { getMedicationKey } from '@fernshade/core/catalogs';
 import { compareEventTimes } from '@fernshade/core/time';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Chip from '@/components/ui/Chip';
 import ChipGroup from '@/components/ui/ChipGroup';
 import Field from '@/components/ui/Field';
@@ -23,7 +24,9 @@ export default function DoseChips({ attack, doses }) {
 	const { formatElapsed, formatMedication } = useFormatters();
 	const writeTracking = useTrackingWrite();
 	const [doseSheet, openDoseSheet] = useDoseSheet();
-	const { data, error } = useTrackingQuery(loadQuickLogMedications, { attackId: attack.id });
+	const { data, error, isPending } = useTrackingQuery(loadQuickLogMedications, {
+		attackId: attack.id,
+	});
 	const { usualMedications = [], earlierDose, now } = data ?? {};
 
 	const acuteMedications = usualMedications.filter(({ isAcute }) => isAcute);
@@ -40,7 +43,7 @@ export default function DoseChips({ attack, doses }) {
 			elapsed: formatElapsed(compareEventTimes(now, earlierDose.takenAt)),
 		});
 	const triggerLabels =
-		data && options.length === 0
+		options.length === 0
 			? { label: t('dose.took') }
 			: { label: t('dose.more'), 'aria-label': t('dose.moreLabel') };
 
@@ -63,7 +66,12 @@ export default function DoseChips({ attack, doses }) {
 						onPress={() => toggleDose(medication)}
 					/>
 				))}
-				<Chip icon={Plus} onPress={openDoseSheet} {...triggerLabels} />
+				{/* The label depends on the query, so only the chip's height is reserved meanwhile. */}
+				{isPending ? (
+					<View className="h-11" />
+				) : (
+					<Chip icon={Plus} onPress={openDoseSheet} {...triggerLabels} />
+				)}
 			</ChipGroup>
 			{doseSheet}
 		</Field>
