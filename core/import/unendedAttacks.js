@@ -1,6 +1,6 @@
 // An unended attack counts every later day as an attack day, and an import never invents an end.
 // So the member decides what happens to each one that is not evidently the ongoing attack.
-import { groupBy } from '../statistics/aggregation.js';
+import { groupBy } from '../collections/index.js';
 import { getLastEventTime, isAttackOverdue } from '../statistics/index.js';
 import { compareEventTimes } from '../time/index.js';
 

@@ -1,3 +1,4 @@
+import { getSum } from '../collections/index.js';
 import { toEpochMs } from '../time/index.js';
 
 /**
@@ -42,24 +43,6 @@ export function sortLiveRecords(records, timeField) {
 }
 
 /**
- * Groups items by key, keeping their order.
- *
- * @template T, K
- * @param {T[]} items
- * @param {(item: T) => K} getKey
- * @returns {Map<K, T[]>}
- */
-export function groupBy(items, getKey) {
-	const groups = new Map();
-	for (const item of items) {
-		const key = getKey(item);
-		if (groups.has(key)) groups.get(key).push(item);
-		else groups.set(key, [item]);
-	}
-	return groups;
-}
-
-/**
  * Sorts entries in place by a count, highest first, and ties by `key`.
  *
  * @template {{ key: string }} T
@@ -72,28 +55,6 @@ export function sortByCount(entries, countField) {
 		(first, second) =>
 			second[countField] - first[countField] || compareCodePoints(first.key, second.key),
 	);
-}
-
-/**
- * Counts the items that satisfy a predicate.
- *
- * @template T
- * @param {T[]} items
- * @param {(item: T) => unknown} predicate
- * @returns {number}
- */
-export function countMatches(items, predicate) {
-	return items.filter(predicate).length;
-}
-
-/**
- * Adds numbers.
- *
- * @param {number[]} values
- * @returns {number} 0 for an empty array.
- */
-export function getSum(values) {
-	return values.reduce((sum, value) => sum + value, 0);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { countMatches } from '../collections/index.js';
 import {
 	compareEventTimes,
 	getLocalDate,
@@ -6,7 +7,7 @@ import {
 	toEpochMs,
 	toEventTime,
 } from '../time/index.js';
-import { countMatches, getMedian } from './aggregation.js';
+import { getMedian } from './aggregation.js';
 import { OVERDUE_ATTACK_MS } from './thresholds.js';
 
 /**

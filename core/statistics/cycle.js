@@ -1,5 +1,6 @@
+import { countMatches } from '../collections/index.js';
 import { addDays, getLocalDate, listDates } from '../time/index.js';
-import { countMatches, filterLiveRecords, getRatio } from './aggregation.js';
+import { filterLiveRecords, getRatio } from './aggregation.js';
 import {
 	CYCLE_COVERAGE_DAYS_AFTER,
 	CYCLE_WINDOW_DAYS_AFTER,

@@ -1,5 +1,6 @@
+import { groupBy } from '../collections/index.js';
 import { getLocalDate, listDates } from '../time/index.js';
-import { filterLiveRecords, groupBy, sortLiveRecords } from './aggregation.js';
+import { filterLiveRecords, sortLiveRecords } from './aggregation.js';
 import { listAttackDates } from './attacks.js';
 import { getPeriodDates } from './cycle.js';
 import { getPressureByDate } from './pressure.js';

@@ -1,10 +1,9 @@
+import { countMatches, groupBy } from '../collections/index.js';
 import { compareEventTimes, toEpochMs } from '../time/index.js';
 import {
-	countMatches,
 	filterLiveRecords,
 	getMedian,
 	getRatio,
-	groupBy,
 	sortByCount,
 	sortLiveRecords,
 } from './aggregation.js';

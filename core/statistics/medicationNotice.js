@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/index.js';
 import {
 	addMonths,
 	compareEventTimes,
@@ -7,7 +8,7 @@ import {
 	toEpochMs,
 	toEventTime,
 } from '../time/index.js';
-import { filterLiveRecords, groupBy } from './aggregation.js';
+import { filterLiveRecords } from './aggregation.js';
 import { countAcuteMedicationDays } from './medications.js';
 import { NOTICE_DAY_THRESHOLD, NOTICE_DISMISSAL_MS, NOTICE_MONTH_COUNT } from './thresholds.js';
 

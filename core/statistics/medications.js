@@ -1,6 +1,7 @@
 import { findCatalogMedication, getNameKey, getStrengthKey } from '../catalogs/index.js';
+import { countMatches, groupBy } from '../collections/index.js';
 import { getLocalDate } from '../time/index.js';
-import { countMatches, groupBy, sortByCount, sortLiveRecords } from './aggregation.js';
+import { sortByCount, sortLiveRecords } from './aggregation.js';
 import { MIN_RATED_DOSE_COUNT } from './thresholds.js';
 
 const filterAcuteDoses = (doses) => doses.filter(({ isAcute }) => isAcute);

@@ -1,5 +1,6 @@
+import { countMatches, groupBy } from '../collections/index.js';
 import { getLocalDate, getMonth } from '../time/index.js';
-import { countMatches, filterLiveRecords, getMean, groupBy } from './aggregation.js';
+import { filterLiveRecords, getMean } from './aggregation.js';
 import { summarizeAcuteDays } from './medications.js';
 import { MAX_FIRST_ENTRY_DAY } from './thresholds.js';
 

@@ -1,4 +1,5 @@
-import { filterLiveRecords, groupBy } from './aggregation.js';
+import { groupBy } from '../collections/index.js';
+import { filterLiveRecords } from './aggregation.js';
 
 /**
  * Returns the highest level among the pain points of one attack.

@@ -1,5 +1,6 @@
+import { countMatches, groupBy } from '../collections/index.js';
 import { getLocalDate, getOffsetMinutes, toEpochMs, toEventTime } from '../time/index.js';
-import { countMatches, getMean, getRatio, groupBy, sortLiveRecords } from './aggregation.js';
+import { getMean, getRatio, sortLiveRecords } from './aggregation.js';
 import { PRESSURE_DROP_PASCALS, PRESSURE_DROP_WINDOW_MS } from './thresholds.js';
 
 /**

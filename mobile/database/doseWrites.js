@@ -1,7 +1,7 @@
 // Write operations on doses. `writer` is a `RecordWriter`.
 import { getMedicationKey, hasSameName } from '@fernshade/core/catalogs';
+import { pickChangedFields } from '@fernshade/core/collections';
 import { MINUTE_MS, toEpochMs } from '@fernshade/core/time';
-import { pickChangedFields } from '@/lib/collections';
 import { findOngoingAttack, loadAttackEvents } from './attackRepository';
 import { getNextEventTime, setFollowUpAttack } from './attackWrites';
 import { ASKED_DOSE_IDS_KEY, findAttackForDose, listDoses } from './doseRepository';

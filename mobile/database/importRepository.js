@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@fernshade/core/collections';
 import {
 	listFileRecords,
 	planImport,
@@ -6,7 +7,6 @@ import {
 } from '@fernshade/core/import';
 import { toEpochMs } from '@fernshade/core/time';
 import { and, inArray, isNotNull } from 'drizzle-orm';
-import { splitIntoBatches } from '@/lib/collections';
 import { listUnendedAttacks } from './attackRepository';
 import { deferEndPrompt } from './homeRepository';
 import { getStoredRecords, selectRecords } from './recordRepository';

@@ -6,9 +6,9 @@ import {
 	hasSameName,
 	isUsedBothWays,
 } from '@fernshade/core/catalogs';
+import { groupBy, pickChangedFields, removeDuplicates } from '@fernshade/core/collections';
 import { getLocalDate } from '@fernshade/core/time';
 import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
-import { pickChangedFields, removeDuplicates } from '@/lib/collections';
 import { listRecords, selectRecords } from './recordRepository';
 import { records } from './tables';
 
@@ -44,9 +44,8 @@ export async function listMedications(reader, { now }) {
 
 /** Orders medications by how many of `doses` share their key, most first. */
 function createUsageComparator(doses, getKey) {
-	const doseCounts = new Map();
-	for (const key of doses.map(getKey)) doseCounts.set(key, (doseCounts.get(key) ?? 0) + 1);
-	const getDoseCount = (medication) => doseCounts.get(getKey(medication)) ?? 0;
+	const dosesByKey = groupBy(doses, getKey);
+	const getDoseCount = (medication) => dosesByKey.get(getKey(medication))?.length ?? 0;
 	return (first, second) => getDoseCount(second) - getDoseCount(first);
 }
 

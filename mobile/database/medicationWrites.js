@@ -1,6 +1,6 @@
 // Write operations on the member's medication list. `writer` is a `RecordWriter`.
 import { getStrengthKey, hasSameName } from '@fernshade/core/catalogs';
-import { pickChangedFields } from '@/lib/collections';
+import { pickChangedFields } from '@fernshade/core/collections';
 import { pickDrugFields } from './medicationRepository';
 import { listRecords } from './recordRepository';
 

@@ -1,7 +1,7 @@
+import { splitIntoBatches } from '@fernshade/core/collections';
 import { deriveRecordId } from '@fernshade/core/schemas';
 import { toEpochMs, toEventTime } from '@fernshade/core/time';
 import { desc } from 'drizzle-orm';
-import { splitIntoBatches } from '@/lib/collections';
 import { getStoredRecords, listRecords } from './recordRepository';
 import { enqueueRecords, upsertRecords } from './recordRows';
 import { records } from './tables';

@@ -1,6 +1,6 @@
 // Reads that apply to every record type. `reader` is a Drizzle handle or transaction.
+import { splitIntoBatches } from '@fernshade/core/collections';
 import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
-import { splitIntoBatches } from '@/lib/collections';
 import { SQL_BATCH_SIZE } from './recordRows';
 import { records } from './tables';
 

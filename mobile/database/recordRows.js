@@ -1,6 +1,6 @@
+import { splitIntoBatches } from '@fernshade/core/collections';
 import { toEpochMs } from '@fernshade/core/time';
 import { sql } from 'drizzle-orm';
-import { splitIntoBatches } from '@/lib/collections';
 import { records, syncQueue } from './tables';
 
 export const SQL_BATCH_SIZE = 500;

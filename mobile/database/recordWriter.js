@@ -1,6 +1,6 @@
+import { pickChangedFields } from '@fernshade/core/collections';
 import { formatIssues, parseRecord } from '@fernshade/core/schemas';
 import { toEpochMs, toEventTime } from '@fernshade/core/time';
-import { pickChangedFields } from '@/lib/collections';
 import { findRecord, getStoredRecords } from './recordRepository';
 import { enqueueRecords, upsertRecords } from './recordRows';
 

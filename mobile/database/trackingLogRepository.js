@@ -1,3 +1,4 @@
+import { getSum } from '@fernshade/core/collections';
 import { createTrackingLog } from '@fernshade/core/schemas';
 import { DAY_MS } from '@fernshade/core/time';
 import { count, isNotNull, sql } from 'drizzle-orm';
@@ -65,7 +66,7 @@ export async function countRecordsByType(reader) {
  */
 export async function loadWholeTrackingLog(reader, { onProgress } = {}) {
 	const typeCounts = await countRecordsByType(reader);
-	const totalCount = Object.values(typeCounts).reduce((sum, recordCount) => sum + recordCount, 0);
+	const totalCount = getSum(Object.values(typeCounts));
 	const recordList = [];
 	for (const [type, recordCount] of Object.entries(typeCounts)) {
 		for (let offset = 0; offset < recordCount; offset += PAGE_SIZE) {

@@ -1,4 +1,5 @@
 import { getNameKey } from '../../catalogs/index.js';
+import { getSum, removeDuplicates } from '../../collections/index.js';
 import { CONTENT_WIDTH } from '../pageLayout.js';
 import { formatOmission } from './formatting.js';
 import { fitText } from './textFitting.js';
@@ -15,17 +16,8 @@ function countAvailableLines({ monthTable, medicationTable, preventives }) {
 	const usedLineCount =
 		Math.max(SIDEBAR_LINE_COUNT, monthTable.rows.length + monthTable.remarks.length) +
 		medicationTable.rows.length +
-		preventives.reduce((sum, { lineCount }) => sum + lineCount, 0);
+		getSum(preventives.map(({ lineCount }) => lineCount));
 	return Math.min(MAX_SECTION_LINE_COUNT, SHARED_LINE_COUNT - usedLineCount);
-}
-
-function removeDuplicateNotes(notes) {
-	const notesByKey = new Map();
-	for (const note of notes) {
-		const key = getNameKey(note.text);
-		if (!notesByKey.has(key)) notesByKey.set(key, note);
-	}
-	return [...notesByKey.values()];
 }
 
 /**
@@ -37,7 +29,7 @@ function removeDuplicateNotes(notes) {
  * @returns {import('./types.js').Notes}
  */
 export function buildNotes({ helpedNotes }, formatters, otherSections) {
-	const notes = removeDuplicateNotes(helpedNotes);
+	const notes = removeDuplicates(helpedNotes, ({ text }) => getNameKey(text));
 	let remainingLineCount = countAvailableLines(otherSections);
 	const noteLineLimit = Math.max(2, Math.floor(remainingLineCount / notes.length));
 	const rows = [];

@@ -1,4 +1,5 @@
 // The rules of the attack editor. `original` is the attack and its events as the form opened.
+import { pickChangedFields } from '@fernshade/core/collections';
 import {
 	addIssue,
 	findAttackEndIssue,
@@ -18,7 +19,6 @@ import {
 } from '@fernshade/core/time';
 import * as z from 'zod/mini';
 import { createAttack, shiftAttackEvents, updateAttack } from '@/database/attackWrites';
-import { pickChangedFields } from '@/lib/collections';
 
 const { status, ...editableFields } = RECORD_FIELDS.attack;
 

@@ -1,7 +1,7 @@
+import { splitIntoBatches } from '@fernshade/core/collections';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
-import { splitIntoBatches } from '@/lib/collections';
 import { useChartFontSize } from './ChartText';
 import LegendEntry from './LegendEntry';
 import MonthlyBarRow from './MonthlyBarRow';

@@ -1,4 +1,5 @@
 import { BUILT_IN_CHIPS, getNameKey } from '@fernshade/core/catalogs';
+import { removeDuplicates } from '@fernshade/core/collections';
 import { MAX_CHIP_COUNT } from '@fernshade/core/schemas';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -9,7 +10,6 @@ import QueryBoundary from '@/components/ui/QueryBoundary';
 import { listUsedChips } from '@/database/chipRepository';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
-import { removeDuplicates } from '@/lib/collections';
 import CustomChipSheet from './CustomChipSheet';
 
 function ChipOptions({ field, usedChips, label, error, value, onChange }) {

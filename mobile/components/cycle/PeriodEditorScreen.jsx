@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@fernshade/core/collections';
 import { findPeriodIssue, RECORD_FIELDS } from '@fernshade/core/schemas';
 import { getLocalDate } from '@fernshade/core/time';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,7 +11,6 @@ import IconButton from '@/components/ui/IconButton';
 import Screen from '@/components/ui/Screen';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRemoveRecord } from '@/hooks/useRemoveRecord';
-import { pickChangedFields } from '@/lib/collections';
 import { useFormatPeriod } from './useFormatPeriod';
 
 const periodFormSchema = z.object(RECORD_FIELDS.cycleEntry);

@@ -1,4 +1,5 @@
 import { getMedicationKey } from '@fernshade/core/catalogs';
+import { removeDuplicates } from '@fernshade/core/collections';
 import { compareEventTimes } from '@fernshade/core/time';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { toggleAttackDose } from '@/database/doseWrites';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
-import { removeDuplicates } from '@/lib/collections';
 import { describeError } from '@/lib/describeError';
 import { hideToast } from '@/stores/toastStore';
 import { useDoseSheet } from './useDoseSheet';

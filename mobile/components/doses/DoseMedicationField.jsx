@@ -1,4 +1,5 @@
 import { getMedicationKey, hasSameName } from '@fernshade/core/catalogs';
+import { removeDuplicates } from '@fernshade/core/collections';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import ChipGroup from '@/components/ui/ChipGroup';
 import Sheet from '@/components/ui/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
-import { removeDuplicates } from '@/lib/collections';
 
 /** Chooses a dose's `medication` among the usual ones, or by search. */
 export default function DoseMedicationField({

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@fernshade/core/collections';
 import { FIELD_DEFAULTS, findEventTimeIssue, RECORD_FIELDS } from '@fernshade/core/schemas';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
@@ -15,7 +16,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useGetNow } from '@/hooks/useGetNow';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { useRemoveRecord } from '@/hooks/useRemoveRecord';
-import { pickChangedFields } from '@/lib/collections';
 import { getNoonOfEarlierDate } from '@/lib/routeDate';
 
 const earlySignFormSchema = z.object(RECORD_FIELDS.earlySign);

@@ -4,6 +4,7 @@ import {
 	hasSameName,
 	searchMedications,
 } from '@fernshade/core/catalogs';
+import { removeDuplicates } from '@fernshade/core/collections';
 import { nameSchema } from '@fernshade/core/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import { View } from 'react-native';
 import ListGroup from '@/components/ui/ListGroup';
 import ListRow from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
-import { removeDuplicates } from '@/lib/collections';
 import { describeIssue } from '@/lib/describeIssue';
 import { cn } from '@/lib/utils';
 import MedicationNameInput from './MedicationNameInput';

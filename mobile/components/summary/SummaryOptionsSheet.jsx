@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@fernshade/core/collections';
 import { summaryOptionsSchema } from '@fernshade/core/schemas';
 import { useTranslation } from 'react-i18next';
 import BoundField from '@/components/ui/BoundField';
@@ -11,7 +12,6 @@ import { saveSummaryOptions } from '@/database/summaryRepository';
 import { useProfile } from '@/hooks/useProfile';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
-import { pickChangedFields } from '@/lib/collections';
 
 /** Edits the printed name, the optional sections and the paper size. Closing saves. */
 export default function SummaryOptionsSheet({ options, onClose }) {

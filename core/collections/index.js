@@ -42,3 +42,43 @@ export function removeDuplicates(items, getKey) {
 		return !seenKeys.has(key) && seenKeys.add(key);
 	});
 }
+
+/**
+ * Groups items by key, keeping their order.
+ *
+ * @template T, K
+ * @param {T[]} items
+ * @param {(item: T) => K} getKey
+ * @returns {Map<K, T[]>}
+ */
+export function groupBy(items, getKey) {
+	const groups = new Map();
+	for (const item of items) {
+		const key = getKey(item);
+		if (groups.has(key)) groups.get(key).push(item);
+		else groups.set(key, [item]);
+	}
+	return groups;
+}
+
+/**
+ * Counts the items that satisfy a predicate.
+ *
+ * @template T
+ * @param {T[]} items
+ * @param {(item: T) => unknown} predicate
+ * @returns {number}
+ */
+export function countMatches(items, predicate) {
+	return items.filter(predicate).length;
+}
+
+/**
+ * Adds numbers.
+ *
+ * @param {number[]} values
+ * @returns {number} 0 for an empty array.
+ */
+export function getSum(values) {
+	return values.reduce((sum, value) => sum + value, 0);
+}
