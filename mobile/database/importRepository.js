@@ -10,7 +10,7 @@ import { and, inArray, isNotNull } from 'drizzle-orm';
 import { listUnendedAttacks } from './attackRepository';
 import { deferEndPrompt } from './homeRepository';
 import { getStoredRecords, selectRecords } from './recordRepository';
-import { enqueueRecords, SQL_BATCH_SIZE, upsertRecords } from './recordRows';
+import { SQL_BATCH_SIZE, upsertAndEnqueueRecords } from './recordRows';
 import { createNewVersion } from './recordWriter';
 import { records } from './tables';
 
@@ -21,7 +21,7 @@ import { records } from './tables';
 
 const listIds = (recordList) => recordList.map(({ id }) => id);
 
-const createReport = ({ entries, ...plan }) => ({ ...summarizeImport(entries), ...plan });
+const createImportReport = ({ entries, ...plan }) => ({ ...summarizeImport(entries), ...plan });
 
 async function loadImportPlan(reader, parsedImport, options) {
 	const stored = {
@@ -33,11 +33,6 @@ async function loadImportPlan(reader, parsedImport, options) {
 		ongoingAttackIds: listIds(await listUnendedAttacks(reader)),
 	};
 	return planImport(parsedImport, stored, options);
-}
-
-async function saveRecords(transaction, recordList) {
-	await upsertRecords(transaction, recordList);
-	await enqueueRecords(transaction, recordList);
 }
 
 // A record keeps the file's `updatedAt`, so it loses to a later edit that has not synced yet. Only
@@ -59,7 +54,7 @@ async function revertChanges({ transaction, now }, changes) {
 			toEpochMs(now),
 		),
 	);
-	await saveRecords(transaction, revertedRecords);
+	await upsertAndEnqueueRecords(transaction, revertedRecords);
 }
 
 /**
@@ -71,7 +66,7 @@ async function revertChanges({ transaction, now }, changes) {
  * @returns {Promise<ImportReport>}
  */
 export async function previewImport(reader, parsedImport, options) {
-	return createReport(await loadImportPlan(reader, parsedImport, options));
+	return createImportReport(await loadImportPlan(reader, parsedImport, options));
 }
 
 /**
@@ -92,7 +87,7 @@ export async function writeImport(writer, parsedImport, { endAnswers, onProgress
 	const versions = changes.map((change) => getImportedVersion(change, now));
 	const batches = splitIntoBatches(versions, SQL_BATCH_SIZE);
 	for (const [index, batch] of batches.entries()) {
-		await saveRecords(transaction, batch);
+		await upsertAndEnqueueRecords(transaction, batch);
 		onProgress?.((index + 1) / batches.length);
 	}
 	const continuedPrompt = plan.endPrompts.find(
@@ -100,5 +95,5 @@ export async function writeImport(writer, parsedImport, { endAnswers, onProgress
 	);
 	if (continuedPrompt) await deferEndPrompt(writer, continuedPrompt.attack.id);
 	writer.undoSteps.unshift((undoWriter) => revertChanges(undoWriter, changes));
-	return createReport(plan);
+	return createImportReport(plan);
 }

@@ -3,7 +3,7 @@ import { deriveRecordId } from '@fernshade/core/schemas';
 import { toEpochMs, toEventTime } from '@fernshade/core/time';
 import { desc } from 'drizzle-orm';
 import { getStoredRecords, listRecords } from './recordRepository';
-import { enqueueRecords, upsertRecords } from './recordRows';
+import { upsertAndEnqueueRecords } from './recordRows';
 import { records } from './tables';
 
 const BACKFILL_BATCH_SIZE = 50;
@@ -52,8 +52,7 @@ export async function addMissingReadings(database, stationId, readings) {
 				candidates.map(({ id }) => id),
 			);
 			const newRecords = candidates.filter(({ id }) => !storedRecords.has(id));
-			await upsertRecords(transaction, newRecords);
-			await enqueueRecords(transaction, newRecords);
+			await upsertAndEnqueueRecords(transaction, newRecords);
 		});
 	}
 }

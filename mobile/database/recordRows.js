@@ -95,13 +95,15 @@ export async function upsertRecords(transaction, recordList) {
 }
 
 /**
- * Queues record versions for the next push, replacing earlier entries and their rejections.
+ * Stores validated records and queues them for the next push, replacing earlier queue entries and
+ * their rejections.
  *
  * @param {object} transaction - A Drizzle transaction.
- * @param {{ id: string, updatedAt: string }[]} recordList
+ * @param {object[]} recordList
  * @returns {Promise<void>}
  */
-export async function enqueueRecords(transaction, recordList) {
+export async function upsertAndEnqueueRecords(transaction, recordList) {
+	await upsertRecords(transaction, recordList);
 	for (const batch of splitIntoBatches(recordList, SQL_BATCH_SIZE)) {
 		await transaction
 			.insert(syncQueue)

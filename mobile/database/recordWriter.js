@@ -2,7 +2,7 @@ import { pickChangedFields } from '@fernshade/core/collections';
 import { formatIssues, parseRecord } from '@fernshade/core/schemas';
 import { toEpochMs, toEventTime } from '@fernshade/core/time';
 import { findRecord, getStoredRecords } from './recordRepository';
-import { enqueueRecords, upsertRecords } from './recordRows';
+import { upsertAndEnqueueRecords } from './recordRows';
 
 /**
  * @typedef {object} RecordWriter
@@ -47,14 +47,9 @@ export function createRecordWriter(transaction, { nowMs, generateUuid }) {
 		return parsed.data;
 	}
 
-	async function storeVersions(versions) {
-		await upsertRecords(transaction, versions);
-		await enqueueRecords(transaction, versions);
-	}
-
 	async function saveVersion(fields, previous) {
 		const version = parseVersion(fields, previous);
-		await storeVersions([version]);
+		await upsertAndEnqueueRecords(transaction, [version]);
 		return version;
 	}
 
@@ -83,7 +78,10 @@ export function createRecordWriter(transaction, { nowMs, generateUuid }) {
 		}
 		if (previousValuesById.size > 0)
 			undoSteps.unshift((writer) => writer.updateMany(previousValuesById));
-		await storeVersions([...previousValuesById.keys()].map((id) => recordsById.get(id)));
+		await upsertAndEnqueueRecords(
+			transaction,
+			[...previousValuesById.keys()].map((id) => recordsById.get(id)),
+		);
 		return [...recordsById.values()].filter((record) => !record.deleted);
 	}
 

@@ -2,7 +2,7 @@ import { parseRecord } from '@fernshade/core/schemas';
 import { and, count, eq, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 import { getValue, setValue } from './keyValueRepository';
 import { getStoredRecords, selectRecords } from './recordRepository';
-import { enqueueRecords, SQL_BATCH_SIZE, upsertRecords } from './recordRows';
+import { SQL_BATCH_SIZE, upsertAndEnqueueRecords, upsertRecords } from './recordRows';
 import { records, syncQueue } from './tables';
 
 const CHECKPOINT_KEY = 'syncCheckpoint';
@@ -193,6 +193,5 @@ export async function mergeCopiedRecords(transaction, copiedRecords) {
 	const laterRecords = copiedRecords.filter(
 		({ id, updatedAt }) => !localRecords.has(id) || updatedAt > localRecords.get(id).updatedAt,
 	);
-	await upsertRecords(transaction, laterRecords);
-	await enqueueRecords(transaction, laterRecords);
+	await upsertAndEnqueueRecords(transaction, laterRecords);
 }
