@@ -1,11 +1,12 @@
 import { getCachedPages, setCachedPages } from '@/database/pageCacheRepository';
+import { logFailure } from './logFailure';
 
 /** Query data that the device database already holds. An unchanged response keeps its identity. */
 const persistedData = new WeakSet();
 
 // The list still loads from the server, so the member has nothing to act on.
 function logCacheError(error) {
-	console.warn(`Page cache failed: ${(error.cause ?? error).message}`);
+	logFailure('Page cache', error);
 }
 
 /**

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { showToast } from '@/stores/toastStore';
+import { logFailure } from './logFailure';
 
 /**
  * Tells the member that a write to the device failed, and logs the cause.
@@ -7,7 +8,6 @@ import { showToast } from '@/stores/toastStore';
  * @param {Error} error
  */
 export function reportFailedWrite(error) {
-	// Drizzle's own message quotes the statement's parameters, which are health data.
-	console.warn(`Device write failed: ${(error.cause ?? error).message}`);
+	logFailure('Device write', error);
 	showToast({ message: i18next.t('errors.writeFailed'), isError: true });
 }

@@ -4,6 +4,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useAccount } from '@/context/SessionContext';
 import { findOverdueAttack, loadSummaryDocument } from '@/database/summaryRepository';
 import { useGetNow } from '@/hooks/useGetNow';
+import { logFailure } from '@/lib/logFailure';
 import { showToast } from '@/stores/toastStore';
 
 /**
@@ -45,7 +46,7 @@ export function useSummaryPrinter(params) {
 				await trackingStore.read((reader) => loadSummaryDocument(reader, { ...params, now })),
 			);
 		} catch (error) {
-			console.warn(`${method} failed: ${(error.cause ?? error).message}`);
+			logFailure(method, error);
 			showToast({ message: t(`failures.${method}`), isError: true });
 		} finally {
 			isRunningRef.current = false;

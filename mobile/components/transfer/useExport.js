@@ -7,6 +7,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useAccount } from '@/context/SessionContext';
 import { loadWholeTrackingLog } from '@/database/trackingLogRepository';
 import { useGetNow } from '@/hooks/useGetNow';
+import { logFailure } from '@/lib/logFailure';
 import { hideToast, showToast } from '@/stores/toastStore';
 import { runInTimeSlices } from './runInTimeSlices';
 
@@ -82,7 +83,7 @@ export function useExport() {
 			if (isAccountMissing) showToast({ message: t('export.accountMissing') });
 		} catch (error) {
 			if (signal.aborted) return;
-			console.warn(`Export failed: ${(error.cause ?? error).message}`);
+			logFailure('Export', error);
 			showToast({ message: t('export.failed'), isError: true });
 		}
 		setProgress(null);

@@ -5,6 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useAccount } from '@/context/SessionContext';
 import { previewImport, writeImport } from '@/database/importRepository';
 import { useGetNow } from '@/hooks/useGetNow';
+import { logFailure } from '@/lib/logFailure';
 import { reportFailedWrite } from '@/lib/reportFailedWrite';
 import { hideToast } from '@/stores/toastStore';
 import { isLogDownloading } from './isLogDownloading';
@@ -75,7 +76,7 @@ export function useImport() {
 
 	function showReadError(error, file) {
 		if (!(error instanceof ImportError)) {
-			console.warn(`Import failed: ${(error.cause ?? error).message}`);
+			logFailure('Import', error);
 		}
 		setStep(
 			error.code === 'ambiguous_date_order'
