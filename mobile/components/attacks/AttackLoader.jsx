@@ -1,9 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import EmptyState from '@/components/ui/EmptyState';
-import QueryBoundary from '@/components/ui/QueryBoundary';
-import Screen from '@/components/ui/Screen';
+import MissingRecordScreen from '@/components/ui/MissingRecordScreen';
 import { loadAttackDetail } from '@/database/attackRepository';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 
@@ -13,16 +10,11 @@ export default function AttackLoader({ as: AttackScreen, kind }) {
 	const query = useTrackingQuery(loadAttackDetail, { attackId: useLocalSearchParams().id });
 	if (query.data) return <AttackScreen key={query.data.attack.id} {...query.data} />;
 	return (
-		<Screen kind={kind} title={t('title')}>
-			<QueryBoundary query={query}>
-				{() => (
-					<EmptyState
-						icon={SearchX}
-						title={t('missing.title')}
-						description={t('missing.description')}
-					/>
-				)}
-			</QueryBoundary>
-		</Screen>
+		<MissingRecordScreen
+			query={query}
+			kind={kind}
+			title={t('title')}
+			missingTexts={{ title: t('missing.title'), description: t('missing.description') }}
+		/>
 	);
 }

@@ -7,15 +7,12 @@ import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
 import TextField from '@/components/ui/TextField';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { describeIssue } from '@/lib/describeIssue';
+import { findInputError } from '@/lib/describeIssue';
 import { goBack } from '@/lib/navigation';
 import DisabilityField from './DisabilityField';
 import { useAttackAutosave } from './useAttackAutosave';
 
-function getNoteError(helpedNote) {
-	return RECORD_FIELDS.attack.helpedNote.safeParse(helpedNote, { error: describeIssue }).error
-		?.issues[0].message;
-}
+const getNoteError = (helpedNote) => findInputError(RECORD_FIELDS.attack.helpedNote, helpedNote);
 
 export default function FollowUpScreen({ attack: storedAttack, doses }) {
 	const { t } = useTranslation('attacks');

@@ -1,8 +1,8 @@
 import { countDaysBetween } from '@fernshade/core/time';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useTranslation } from 'react-i18next';
+import CardRow from '@/components/ui/CardRow';
 import IconBadge from '@/components/ui/IconBadge';
-import ListRow from '@/components/ui/ListRow';
 import { useTheme } from '@/context/ThemeContext';
 import { getCycleLength } from './cycleDay';
 import { useFormatPeriod } from './useFormatPeriod';
@@ -21,13 +21,12 @@ export default function PeriodCard({ period, nextPeriod }) {
 		cycleDayCount !== null && t('period.cycleLength', { dayCount: cycleDayCount }),
 	];
 	return (
-		<ListRow
+		<CardRow
 			leading={!isStacked && <IconBadge icon={Droplet} tone="cycle" />}
 			title={formatPeriod(period)}
 			titleWeight="semibold"
 			description={facts.filter(Boolean).join(' · ')}
 			onPress={() => openPeriodEditor(period)}
-			className="rounded-xl border border-border bg-card px-3 py-3"
 		/>
 	);
 }

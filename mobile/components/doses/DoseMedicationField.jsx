@@ -9,7 +9,7 @@ import Chip from '@/components/ui/Chip';
 import ChipGroup from '@/components/ui/ChipGroup';
 import Sheet from '@/components/ui/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
+import { useGuardedSheet } from '@/hooks/useGuardedSheet';
 
 /** Chooses a dose's `medication` among the usual ones, or by search. */
 export default function DoseMedicationField({
@@ -21,8 +21,7 @@ export default function DoseMedicationField({
 }) {
 	const { t } = useTranslation('medications');
 	const { formatMedication } = useFormatters();
-	const [isSearching, setIsSearching] = useState(false);
-	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
+	const { isOpen, setSheetOpen, tapGuard } = useGuardedSheet();
 	const [initialMedication] = useState(medication);
 	const options = removeDuplicates(
 		[...usualMedications, initialMedication, medication].filter(({ name }) => name !== ''),
@@ -35,11 +34,6 @@ export default function DoseMedicationField({
 			formatMedication(option),
 			option.isAcute === false && isListedBothWays && t('use.preventive'),
 		);
-	}
-
-	function setSheetOpen(shouldOpen) {
-		startTapGuard();
-		setIsSearching(shouldOpen);
 	}
 
 	function selectSearchResult(result) {
@@ -59,7 +53,7 @@ export default function DoseMedicationField({
 				/>
 			))}
 			<Chip icon={Search} label={t('search.label')} onPress={() => setSheetOpen(true)} />
-			{isSearching && (
+			{isOpen && (
 				<Sheet title={t('medication')} onClose={() => setSheetOpen(false)}>
 					<MedicationSearch
 						usualMedications={usualMedications}

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
+import { useGuardedSheet } from '@/hooks/useGuardedSheet';
 import DoseSheet from './DoseSheet';
 
 /**
@@ -9,13 +8,7 @@ import DoseSheet from './DoseSheet';
  * @returns {[import('react').ReactNode, () => void]} The element to render, and its opener.
  */
 export function useDoseSheet() {
-	const [isOpen, setIsOpen] = useState(false);
-	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
-
-	function setSheetOpen(shouldOpen) {
-		startTapGuard();
-		setIsOpen(shouldOpen);
-	}
+	const { isOpen, setSheetOpen, tapGuard, startTapGuard } = useGuardedSheet();
 
 	const element = (
 		<>

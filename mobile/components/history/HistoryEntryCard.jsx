@@ -5,8 +5,8 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import CardRow from '@/components/ui/CardRow';
 import IconBadge from '@/components/ui/IconBadge';
-import ListRow from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
 
 function describeAttack(attack, t, { formatChips, formatDuration, formatTime }) {
@@ -53,14 +53,13 @@ export default memo(function HistoryEntryCard({ entry, today }) {
 	const formatters = useFormatters();
 	const { href, badge, ...texts } = ENTRY_DESCRIBERS[entry.type](entry, t, formatters);
 	return (
-		<ListRow
+		<CardRow
 			{...texts}
 			titleWeight="semibold"
 			leading={<IconBadge {...badge} />}
 			value={formatters.formatDay(entry.at, today)}
 			trailingIcon={null}
 			onPress={() => router.navigate(href)}
-			className="rounded-xl border border-border bg-card px-3 py-3"
 		/>
 	);
 });

@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import BulletList from '@/components/ui/BulletList';
 import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
 import QueryBoundary from '@/components/ui/QueryBoundary';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
@@ -12,7 +14,6 @@ import { loadMedicationUse } from '@/database/medicationNoticeRepository';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import AcuteDaysChartCard from './AcuteDaysChartCard';
-import BulletListCard from './BulletListCard';
 import MonthBreakdown from './MonthBreakdown';
 import NoticeCard from './NoticeCard';
 
@@ -64,11 +65,12 @@ export default function MedicationUseScreen() {
 							onMonthChange={setSelectedMonth}
 						/>
 						{['counting', 'questions'].map((key) => (
-							<BulletListCard
-								key={key}
-								title={t(`detail.${key}Title`)}
-								items={t(`detail.${key}`, { returnObjects: true })}
-							/>
+							<Card key={key} title={t(`detail.${key}Title`)}>
+								<BulletList
+									variant="secondary"
+									items={t(`detail.${key}`, { returnObjects: true })}
+								/>
+							</Card>
 						))}
 					</>
 				)}

@@ -1,26 +1,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import Field from '@/components/ui/Field';
 import ListGroup from '@/components/ui/ListGroup';
 import PickerButton from '@/components/ui/PickerButton';
 import RadioRow from '@/components/ui/RadioRow';
 import Sheet from '@/components/ui/Sheet';
-import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
+import { useGuardedSheet } from '@/hooks/useGuardedSheet';
 import { describeDrugClass, DRUG_CLASSES, getExampleName } from './medicationLabels';
 
 export default function DrugClassField({ value, onChange }) {
 	const { t } = useTranslation('medications');
-	const [isOpen, setIsOpen] = useState(false);
-	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
+	const { isOpen, setSheetOpen, tapGuard } = useGuardedSheet();
 	const label = t('drugClass.label');
-
-	function setSheetOpen(shouldOpen) {
-		Keyboard.dismiss();
-		startTapGuard();
-		setIsOpen(shouldOpen);
-	}
 
 	function selectClass(drugClass) {
 		setSheetOpen(false);

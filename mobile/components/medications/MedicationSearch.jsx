@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import ListGroup from '@/components/ui/ListGroup';
 import ListRow from '@/components/ui/ListRow';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeIssue } from '@/lib/describeIssue';
+import { findInputError } from '@/lib/describeIssue';
 import { cn } from '@/lib/utils';
 import MedicationNameInput from './MedicationNameInput';
 import MedicationOptionRow from './MedicationOptionRow';
@@ -36,8 +36,7 @@ export default function MedicationSearch({
 
 	const typedMedication = createMedicationDraft(query);
 	const hasQuery = typedMedication.name !== '';
-	const error =
-		hasQuery && nameSchema.safeParse(query, { error: describeIssue }).error?.issues[0].message;
+	const error = hasQuery && findInputError(nameSchema, query);
 	const results =
 		hasQuery || usualMedications.length === 0
 			? searchMedications(query, [...usualMedications, ...otherMedications]).slice(

@@ -1,8 +1,5 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import EmptyState from './EmptyState';
-import QueryBoundary from './QueryBoundary';
-import Screen from './Screen';
+import MissingRecordScreen from './MissingRecordScreen';
 
 /**
  * Renders `children(data)` with the first data of a tracking query, so that a later write or sync
@@ -13,10 +10,6 @@ export default function EditorLoader({ query, title, missingTexts, children }) {
 	if (initialData) return children(initialData);
 	if (query.data) setInitialData(query.data);
 	return (
-		<Screen kind="sheet" title={title}>
-			<QueryBoundary query={query}>
-				{() => <EmptyState icon={SearchX} {...missingTexts} />}
-			</QueryBoundary>
-		</Screen>
+		<MissingRecordScreen query={query} kind="sheet" title={title} missingTexts={missingTexts} />
 	);
 }
