@@ -1,7 +1,7 @@
 export const MEDICAL_DISCLAIMER =
 	'Fernshade is made by people with migraine. It is not a medical provider and gives no medical advice.';
 
-export const CRISIS_STATEMENT =
+const CRISIS_STATEMENT =
 	'Moderators are not an emergency service. If you or someone else is in danger or thinking about suicide, call your local emergency number or a crisis line now.';
 
 export const CRISIS_RESOURCES = [

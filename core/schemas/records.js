@@ -12,7 +12,7 @@ import { addIssue } from './issues.js';
 
 export const MAX_PAIN_LEVEL = 10;
 export const MAX_NAME_LENGTH = 100;
-export const MAX_STRENGTH_LENGTH = 50;
+const MAX_STRENGTH_LENGTH = 50;
 export const MAX_HELPED_NOTE_LENGTH = 500;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_CHIP_COUNT = 100;

@@ -16,7 +16,7 @@ export const emailSchema = z.string().check(z.trim(), z.toLowerCase(), (context)
 });
 
 /** Accepts a code that was pasted with spaces or hyphens. */
-export const signInCodeSchema = z.string().check(
+const signInCodeSchema = z.string().check(
 	z.overwrite((code) => code.replace(/[\s-]/g, '')),
 	(context) => {
 		if (!CODE_PATTERN.test(context.value)) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import RateRow from '@/components/patterns/RateRow';
+import RateRow from '@/components/charts/RateRow';
 import Card from '@/components/ui/Card';
 
 /** Shows `rows`, each `{ key, label, dayCount, detail }`, as shares of a month's `totalDayCount`. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import RateRow from '@/components/charts/RateRow';
 import Text from '@/components/ui/Text';
 import { formatRate } from './formatRate';
-import RateRow from './RateRow';
 
 /** The share of attacks that began on matching days, above the share of all days that match. `topic` prefixes its resource keys. */
 export default function BaselineComparison({

@@ -1,10 +1,10 @@
 import { TOP_CHIP_COUNT } from '@fernshade/core/statistics';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import RateRow from '@/components/charts/RateRow';
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
-import RateRow from './RateRow';
 
 /**
  * Shows the first five `rows`, each the props of a `RateRow`, and the others on request.

@@ -8,8 +8,8 @@ import { useAccount } from '@/context/SessionContext';
 import { loadWholeTrackingLog } from '@/database/trackingLogRepository';
 import { useGetNow } from '@/hooks/useGetNow';
 import { logFailure } from '@/lib/logFailure';
+import { runInTimeSlices } from '@/lib/runInTimeSlices';
 import { hideToast, showToast } from '@/stores/toastStore';
-import { runInTimeSlices } from './runInTimeSlices';
 
 const FORMATS = {
 	csv: { mimeType: 'text/csv', createTask: createCsvExportTask, includesAccount: false },

@@ -7,9 +7,9 @@ import { previewImport, writeImport } from '@/database/importRepository';
 import { useGetNow } from '@/hooks/useGetNow';
 import { logFailure } from '@/lib/logFailure';
 import { reportFailedWrite } from '@/lib/reportFailedWrite';
+import { runInTimeSlices } from '@/lib/runInTimeSlices';
 import { hideToast } from '@/stores/toastStore';
 import { isLogDownloading } from './isLogDownloading';
-import { runInTimeSlices } from './runInTimeSlices';
 
 /**
  * @typedef {{ file: object, dateOrder?: string, parsedImport: object, endAnswers: object,
