@@ -1,4 +1,5 @@
 // An event time is an RFC 3339 string with the UTC offset that the device had at that instant.
+import { parseISO } from 'date-fns/parseISO';
 import { MINUTE_MS } from './duration.js';
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
@@ -21,6 +22,18 @@ export function toEpochMs(eventTime) {
  */
 export function getDeviceOffsetMinutes(epochMs) {
 	return 0 - Math.round(new Date(epochMs).getTimezoneOffset());
+}
+
+/**
+ * Returns the instant of a wall-clock time in the runtime's time zone. A time that daylight saving
+ * skips moves forward, and a repeated one is its first occurrence.
+ *
+ * @param {string} date
+ * @param {string} time - `HH:mm`.
+ * @returns {number}
+ */
+export function getDeviceEpochMs(date, time) {
+	return parseISO(`${date}T${time}`).getTime();
 }
 
 /**
@@ -139,12 +152,11 @@ export function setWallClock(
 	if (isSameTime && date === getLocalDate(eventTime)) return eventTime;
 
 	const subMinuteMs = isSameTime ? toEpochMs(eventTime) % MINUTE_MS : 0;
-	const [year, month, day, hour, minute] = [...date.split('-'), ...time.split(':')].map(Number);
 	if (isInDeviceZone(eventTime)) {
-		return toEventTime(new Date(year, month - 1, day, hour, minute).getTime() + subMinuteMs);
+		return toEventTime(getDeviceEpochMs(date, time) + subMinuteMs);
 	}
 	const offsetMinutes = getOffsetMinutes(eventTime);
-	const epochMs = Date.UTC(year, month - 1, day, hour, minute - offsetMinutes) + subMinuteMs;
+	const epochMs = toEpochMs(`${date}T${time}:00${formatOffset(offsetMinutes)}`) + subMinuteMs;
 	return toEventTime(epochMs, offsetMinutes);
 }
 
