@@ -46,7 +46,7 @@ describe('the doctor summary', () => {
 			records: startTimes.map((startAt) => buildAttack(startAt, { endAt: null })),
 		});
 		await pressButton('Print');
-		for (const start of ['30 Dec, 09:00', '4 Jan, 12:00']) {
+		for (const start of ['30 Dec 2025, 09:00', '4 Jan, 12:00']) {
 			expect(screen.getByText(new RegExp(`started on ${start} is still open`))).toBeOnTheScreen();
 			expect(printer.printDocument).not.toHaveBeenCalled();
 			await pressButton('Leave it open');
