@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { splitIntoBatches } from '@fernshade/core/collections';
 import { DEFAULT_PROFILE, MAX_PUSH_RECORD_COUNT } from '@fernshade/core/schemas';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createAppRoot } from '@/createAppRoot';
-import { splitIntoBatches } from '@/lib/collections';
 import { hideToast } from '@/stores/toastStore';
 import { createMemorySyncServer } from '../../dev/sync/memorySyncServer';
 import { createTestServices } from './createTestServices';

@@ -3,7 +3,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 
 import { AccessibilityInfo, Animated, Dimensions, Pressable, StatusBar } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
-import RepeatedTapGuard from '@/components/quickLog/RepeatedTapGuard';
+import RepeatedTapGuard from '@/components/ui/RepeatedTapGuard';
 import COLORS from '@/constants/colors.json';
 import { createTestServices } from '@/testing/createTestServices';
 import { advanceTime, renderApp } from '@/testing/renderApp';
