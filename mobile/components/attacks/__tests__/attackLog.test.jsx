@@ -1,6 +1,5 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { NativeModules, Platform } from 'react-native';
 import { advanceTime, pressButton, renderApp } from '@/testing/renderApp';
 
 const getDatabase = ({ services, user }) => services.sqlite.databases.get(`${user.id}.db`);
@@ -15,13 +14,12 @@ function listStored(app, type) {
 		.map((body) => JSON.parse(body));
 }
 
-async function chooseTime(label, hour) {
+async function chooseTime(label, time) {
+	const timestamp = Date.parse(`2000-01-01T${time}:00Z`);
+	NativeModules.RNCTimePicker.open.mockResolvedValue({ action: 'timeSetAction', timestamp });
 	await pressButton(`${label}, time: Choose time`);
-	const { onValueChange } =
-		Platform.OS === 'android'
-			? DateTimePickerAndroid.open.mock.lastCall[0]
-			: screen.getByLabelText(`${label}, time`).props;
-	act(() => onValueChange({}, new Date(2021, 0, 15, hour)));
+	if (Platform.OS === 'ios')
+		fireEvent(screen.getByLabelText(`${label}, time`), 'change', { nativeEvent: { timestamp } });
 	await advanceTime();
 }
 
@@ -54,7 +52,7 @@ describe('the attack log', () => {
 		expect(screen.getByText(/^Please choose a time/)).toBeOnTheScreen();
 		expect(listStored(app, 'attack')).toMatchObject([{ endAt: null }]);
 
-		await chooseTime('Ended', 21);
+		await chooseTime('Ended', '21:00');
 		await pressButton('It ended then');
 		expect(listStored(app, 'attack')[0].endAt).toMatch(/^2020-01-10T21:00/);
 	});
