@@ -4,6 +4,7 @@ import {
 	addDays,
 	compareEventTimes,
 	DAY_MS,
+	getDeviceEpochMs,
 	getLocalDate,
 	getWeekday,
 	listDates,
@@ -19,19 +20,9 @@ const HORIZON_DAY_COUNT = 56;
 export const CHECK_IN_TIMEOUT_MS = DAY_MS;
 
 function listOccurrences(schedules, date) {
-	const [year, month, day] = date.split('-').map(Number);
 	return schedules
 		.filter(({ enabled, days }) => enabled && days.includes(getWeekday(date)))
-		.map((schedule) => {
-			// `Date` moves a skipped wall-clock time forward and takes the first of a repeated one.
-			const localTime = new Date(
-				year,
-				month - 1,
-				day,
-				...schedule.timeLocal.split(':').map(Number),
-			);
-			return { at: toEventTime(localTime.getTime()), schedule };
-		})
+		.map((schedule) => ({ at: toEventTime(getDeviceEpochMs(date, schedule.timeLocal)), schedule }))
 		.sort((first, second) => compareEventTimes(first.at, second.at));
 }
 

@@ -1,14 +1,15 @@
 import { focusManager } from '@tanstack/react-query';
 import { QUERY_KEYS } from '@/api/queryKeys';
+import { logFailure } from '@/lib/logFailure';
 import { createTaskQueue } from '@/lib/taskQueue';
 import { createCheckInScheduler } from './checkInScheduler';
 import { createPermissionStore } from './permissionStore';
 import { createPushReceiver } from './pushReceiver';
 
 // The Inbox still holds the item and the next run tries again, so the member has nothing to act on.
-function logFailure(error) {
+function logUpdateFailure(error) {
 	if (error.code === 'unreachable' || error.status === 401) return;
-	console.warn(`Updating notifications failed: ${(error.cause ?? error).message}`);
+	logFailure('Updating notifications', error);
 }
 
 /**
@@ -38,7 +39,7 @@ export function startNotifier(services, account) {
 	});
 
 	/** Serializes changes to the device. Requests stay outside, so a slow server delays none. */
-	const enqueueUpdate = (update) => enqueue(() => isStopped || update()).catch(logFailure);
+	const enqueueUpdate = (update) => enqueue(() => isStopped || update()).catch(logUpdateFailure);
 	const refreshPermission = () => enqueueUpdate(permissionStore.getState().refreshStatus);
 	const updateCheckIns = () => enqueueUpdate(() => scheduleCheckIns(getDeliveryState()));
 
@@ -51,7 +52,7 @@ export function startNotifier(services, account) {
 
 	/** Also collects without permission, so that granting it later shows no old messages. */
 	async function receivePushMessages() {
-		const messages = await pushReceiver.collectMessages().catch(logFailure);
+		const messages = await pushReceiver.collectMessages().catch(logUpdateFailure);
 		if (!messages) return;
 		const shownMessages = messages.filter(({ data }) => !suppressedThreadIds.has(data.threadId));
 		await enqueueUpdate(() => pushReceiver.displayMessages(shownMessages, getDeliveryState()));
@@ -71,7 +72,7 @@ export function startNotifier(services, account) {
 	function handleConnect() {
 		reloadInbox();
 		receivePushMessages();
-		pushReceiver.registerDevice().catch(logFailure);
+		pushReceiver.registerDevice().catch(logUpdateFailure);
 	}
 
 	function handlePermissionChange({ status }, previous) {
@@ -96,7 +97,7 @@ export function startNotifier(services, account) {
 	async function stop() {
 		isStopped = true;
 		for (const unsubscribe of unsubscribers) unsubscribe();
-		await enqueue(() => backgroundTask.setEnabled(false)).catch(logFailure);
+		await enqueue(() => backgroundTask.setEnabled(false)).catch(logUpdateFailure);
 	}
 
 	return {

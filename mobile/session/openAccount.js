@@ -2,6 +2,7 @@ import { createApiClient } from '@/api/client';
 import { connectSocket } from '@/api/socket';
 import { pullRecords, pushRecords } from '@/api/sync';
 import { createTrackingStore } from '@/database/trackingStore';
+import { logFailure } from '@/lib/logFailure';
 import { createQueryClient, invalidateTrackingQueries } from '@/lib/queryClient';
 import { persistPagedQueries } from '@/lib/queryPersistence';
 import { startNotifier } from '@/notifications/notifier';
@@ -59,7 +60,9 @@ export async function openAccount(services, { userId, token, user, onUnauthorize
 		socket,
 		trackingStore,
 	});
-	services.files.deleteTemporaryFiles().catch(console.warn);
+	services.files
+		.deleteTemporaryFiles()
+		.catch((error) => logFailure('Deleting temporary files', error));
 
 	async function close() {
 		for (const unsubscribe of unsubscribers) unsubscribe();

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { deleteServerAccount } from '@/api/account';
 import { createSession, requestSignInCode, revokeSession } from '@/api/auth';
 import { ApiError, createApiClient } from '@/api/client';
+import { logFailure } from '@/lib/logFailure';
 import { createTaskQueue } from '@/lib/taskQueue';
 import { useOverlayStore } from '@/stores/overlayStore';
 import { quickLogStore } from '@/stores/quickLogStore';
@@ -46,7 +47,7 @@ export function createSessionStore(services) {
 
 	return createStore((set, get) => {
 		function reportCleanupFailure(error) {
-			console.warn(`Cleanup of an ended session failed: ${error.message}`);
+			logFailure('Cleanup of an ended session', error);
 			set({ endReason: 'cleanupFailed' });
 		}
 

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@fernshade/core/collections';
 import { sql } from 'drizzle-orm';
 import { getRetentionTimes, THINNING_INTERVAL_MS } from './retention.js';
 import { runPressureWrite } from './runPressureWrite.js';
@@ -75,8 +76,7 @@ async function storeBatch(transaction, readings, thinningTime) {
 export async function storeReadings({ database, clock }, readings) {
 	const { thinningTime } = getRetentionTimes(clock.now());
 	let storedCount = 0;
-	for (let offset = 0; offset < readings.length; offset += BATCH_SIZE) {
-		const batch = readings.slice(offset, offset + BATCH_SIZE);
+	for (const batch of splitIntoBatches(readings, BATCH_SIZE)) {
 		storedCount += await runPressureWrite(database, (transaction) =>
 			storeBatch(transaction, batch, thinningTime),
 		);

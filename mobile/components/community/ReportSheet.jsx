@@ -1,31 +1,17 @@
 import { REPORT_REASONS } from '@fernshade/core/schemas';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { reportPost } from '@/api/community';
 import Button from '@/components/ui/Button';
-import Icon from '@/components/ui/Icon';
 import ListGroup from '@/components/ui/ListGroup';
-import ListRow from '@/components/ui/ListRow';
+import RadioRow from '@/components/ui/RadioRow';
 import Sheet from '@/components/ui/Sheet';
 import { useAccount } from '@/context/SessionContext';
 import { showToast } from '@/stores/toastStore';
 import CrisisCard from './CrisisCard';
 import { updateCachedPost } from './postCache';
 import { useCommunityMutation } from './useCommunityMutation';
-
-function ReasonRow({ isSelected, ...props }) {
-	const mark = (
-		<Icon
-			as={isSelected ? CircleCheck : Circle}
-			tone={isSelected ? 'primary' : 'muted'}
-			size={22}
-		/>
-	);
-	return <ListRow role="radio" aria-checked={isSelected} control={mark} {...props} />;
-}
 
 export default function ReportSheet({ post, onClose }) {
 	const { t } = useTranslation('community');
@@ -52,7 +38,7 @@ export default function ReportSheet({ post, onClose }) {
 			<View role="radiogroup" aria-label={t('report.question')}>
 				<ListGroup title={t('report.question')} footnote={t('report.privacy')}>
 					{REPORT_REASONS.map((reason) => (
-						<ReasonRow
+						<RadioRow
 							key={reason}
 							title={t(`report.reasons.${reason}`)}
 							isSelected={reason === selectedReason}

@@ -7,8 +7,8 @@ import Orbit from 'lucide-react-native/icons/orbit';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
+import CardRow from '@/components/ui/CardRow';
 import IconBadge from '@/components/ui/IconBadge';
-import ListRow from '@/components/ui/ListRow';
 import { useTheme } from '@/context/ThemeContext';
 
 /** The icons of the spaces that every server starts with. */
@@ -26,14 +26,13 @@ export default function SpaceCard({ space }) {
 	const { isStacked } = useTheme();
 	const icon = ICONS_BY_SPACE_NAME.get(space.name) ?? MessagesSquare;
 	return (
-		<ListRow
+		<CardRow
 			title={space.name}
 			titleWeight="semibold"
 			description={space.description}
 			value={space.isReadOnly && t('spaces.readOnlyTag')}
 			leading={!isStacked && <IconBadge icon={icon} />}
 			onPress={() => router.navigate(`/spaces/${space.id}`)}
-			className="rounded-xl border border-border bg-card px-3 py-3"
 		/>
 	);
 }

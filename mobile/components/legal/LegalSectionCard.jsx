@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import BulletList from '@/components/ui/BulletList';
 import Card from '@/components/ui/Card';
 import Text from '@/components/ui/Text';
 
@@ -10,20 +10,7 @@ export default function LegalSectionCard({ section: { heading, paragraphs, items
 					{paragraph}
 				</Text>
 			))}
-			{items.length > 0 && (
-				<View role="list" className="gap-2.5">
-					{items.map((item) => (
-						<View key={item} role="listitem" className="flex-row gap-2.5">
-							<Text aria-hidden tone="primary">
-								•
-							</Text>
-							<Text selectable className="min-w-0 flex-1">
-								{item}
-							</Text>
-						</View>
-					))}
-				</View>
-			)}
+			{items.length > 0 && <BulletList items={items} selectable />}
 		</Card>
 	);
 }
