@@ -21,7 +21,6 @@ export const PUBLIC_ROUTER_FACTORIES = [
 
 /** Routers that get `request.user`, `request.session` and a parsed JSON body. */
 export const MEMBER_ROUTER_FACTORIES = [
-	// One line per feature.
 	createSyncRouter,
 	createSignOutRouter,
 	createAccountRouter,

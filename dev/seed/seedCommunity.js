@@ -5,7 +5,7 @@ import { followThread } from '@fernshade/server/community/followQueries.js';
 import { savePost } from '@fernshade/server/community/savedPostQueries.js';
 import { spaces } from '@fernshade/server/community/tables.js';
 import { applyModerationAction } from '@fernshade/server/moderation/applyModerationAction.js';
-import { createReport } from '@fernshade/server/moderation/reportQueries.js';
+import { upsertReport } from '@fernshade/server/moderation/reportQueries.js';
 import { DISPLAY_NAMES_BY_LOGIN, THREADS } from './communityContent.js';
 import { seedMember } from './seedMember.js';
 
@@ -53,7 +53,7 @@ async function seedPost(transaction, post, { userIdsByLogin, now }) {
 	for (const login of post.followedBy ?? []) await followThread(transaction, getParameters(login));
 	for (const login of post.savedBy ?? []) await savePost(transaction, getParameters(login));
 	for (const [login, reason] of Object.entries(post.reports ?? {})) {
-		await createReport(transaction, { ...getParameters(login), reason });
+		await upsertReport(transaction, { ...getParameters(login), reason });
 	}
 	if (post.isHidden) {
 		await applyModerationAction(transaction, { ...getParameters(MODERATOR_LOGIN), action: 'hide' });

@@ -14,11 +14,7 @@ async function seedTestLogins(services) {
 }
 
 /** Each step gets the server's services. `seedMember(services, { email })` finds a member. */
-const SEED_STEPS = [
-	// One line per step.
-	seedTestLogins,
-	seedCommunity,
-];
+const SEED_STEPS = [seedTestLogins, seedCommunity];
 
 /**
  * Runs, in order, each seed step that has not completed on this database.

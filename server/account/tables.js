@@ -31,3 +31,20 @@ export const users = pgTable('users', {
 	locationLat: doublePrecision(),
 	locationLon: doublePrecision(),
 });
+
+/**
+ * Defines the column that names a row's owner. Account deletion deletes the row.
+ *
+ * @returns {object} A column builder.
+ */
+export const createOwnerColumn = () =>
+	uuid()
+		.notNull()
+		.references(() => users.id, { onDelete: 'cascade' });
+
+/**
+ * Defines the column that names who created a row. Account deletion clears it and keeps the row.
+ *
+ * @returns {object} A column builder.
+ */
+export const createActorColumn = () => uuid().references(() => users.id, { onDelete: 'set null' });

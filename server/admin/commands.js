@@ -11,7 +11,6 @@ import { rotateSyncEpochCommand } from '../sync/commands.js';
  * print, or throws an Error whose message is printed.
  */
 export const ADMIN_COMMANDS = [
-	// One line per command.
 	rotateSyncEpochCommand,
 	grantModeratorCommand,
 	revokeModeratorCommand,

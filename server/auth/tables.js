@@ -1,5 +1,5 @@
 import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../account/tables.js';
+import { createOwnerColumn, users } from '../account/tables.js';
 import { bytea } from '../database/columns.js';
 
 export const signInCodes = pgTable('sign_in_codes', {
@@ -13,9 +13,7 @@ export const sessions = pgTable(
 	{
 		id: uuid().primaryKey().defaultRandom(),
 		tokenHash: bytea().notNull().unique('sessions_token_hash_unique'),
-		userId: uuid()
-			.notNull()
-			.references(() => users.id, { onDelete: 'cascade' }),
+		userId: createOwnerColumn(),
 		createdAt: timestamp({ withTimezone: true }).notNull(),
 		lastUsedAt: timestamp({ withTimezone: true }).notNull(),
 	},

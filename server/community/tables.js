@@ -12,31 +12,8 @@ import {
 	uniqueIndex,
 	uuid,
 } from 'drizzle-orm/pg-core';
-import { users } from '../account/tables.js';
-
-/**
- * Defines a column that numbers rows in order of insertion, the key of a paged list.
- *
- * @returns {object} A column builder.
- */
-export const createSequenceColumn = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();
-
-/**
- * Defines the column that names a row's owner. Account deletion deletes the row.
- *
- * @returns {object} A column builder.
- */
-export const createOwnerColumn = () =>
-	uuid()
-		.notNull()
-		.references(() => users.id, { onDelete: 'cascade' });
-
-/**
- * Defines the column that names who created a row. Account deletion clears it and keeps the row.
- *
- * @returns {object} A column builder.
- */
-export const createActorColumn = () => uuid().references(() => users.id, { onDelete: 'set null' });
+import { createActorColumn, createOwnerColumn, users } from '../account/tables.js';
+import { createSequenceColumn } from '../database/columns.js';
 
 /**
  * Defines a reference to a post. Posts change state and are never removed.

@@ -10,7 +10,6 @@ import { deleteExpiredRows } from './deleteExpiredRows.js';
  * one. Every process runs every job, so a job must be safe to run concurrently.
  */
 export const JOBS = [
-	// One line per job.
 	{ name: 'delete-expired-rows', intervalMs: HOUR_MS, run: deleteExpiredRows },
 	{ name: 'delete-expired-push-rows', intervalMs: HOUR_MS, run: deleteExpiredPushRows },
 	{ name: 'load-pressure-feed', intervalMs: HOUR_MS, run: loadPressureFeed },

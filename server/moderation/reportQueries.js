@@ -14,7 +14,7 @@ export const isReportOpen = sql`${reports.state} = 'open'`;
  * @param {{ userId: string, postId: string, reason: string, now: Date }} parameters
  * @returns {Promise<void>}
  */
-export function createReport(database, { userId, postId, reason, now }) {
+export function upsertReport(database, { userId, postId, reason, now }) {
 	return database.transaction(async (transaction) => {
 		const post = await getStoredPost(transaction, postId, { shouldLock: true });
 		assertPostVisible(post);

@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { createHandlerFactory } from '../http/createHandlerFactory.js';
 import { applyModerationAction } from './applyModerationAction.js';
 import { listHiddenPosts, listReportedPosts } from './queueQueries.js';
-import { createReport } from './reportQueries.js';
+import { upsertReport } from './reportQueries.js';
 
 const REPORT_RATE_LIMIT = { name: 'reports', maxCount: 30, windowMs: HOUR_MS };
 
@@ -20,7 +20,7 @@ export function createModerationRouter(services) {
 
 	async function submitReport(database, report) {
 		await services.rateLimiter.consumeQuota(REPORT_RATE_LIMIT, report.userId);
-		await createReport(database, report);
+		await upsertReport(database, report);
 	}
 
 	function addActionRoute(action, bodySchema) {

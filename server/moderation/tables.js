@@ -1,7 +1,9 @@
 import { REPORT_REASONS } from '@fernshade/core/schemas';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
-import { createActorColumn, createPostColumn, createSequenceColumn } from '../community/tables.js';
+import { createActorColumn } from '../account/tables.js';
+import { createPostColumn } from '../community/tables.js';
+import { createSequenceColumn } from '../database/columns.js';
 
 export const reports = pgTable(
 	'reports',

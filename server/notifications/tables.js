@@ -10,8 +10,8 @@ import {
 	timestamp,
 	uuid,
 } from 'drizzle-orm/pg-core';
+import { createOwnerColumn } from '../account/tables.js';
 import { sessions } from '../auth/tables.js';
-import { createOwnerColumn } from '../community/tables.js';
 
 // Posts are never removed, so these tables need no foreign key to them, which would be checked
 // once per follower of every reply.

@@ -1,14 +1,12 @@
 import { bigint, index, integer, pgTable, primaryKey, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { users } from '../account/tables.js';
+import { createOwnerColumn } from '../account/tables.js';
 import { bytea } from '../database/columns.js';
 
 /** `recordKey` is a keyed hash of the user and record ids; `payload` is the encrypted record. */
 export const trackingRecords = pgTable(
 	'tracking_records',
 	{
-		userId: uuid()
-			.notNull()
-			.references(() => users.id, { onDelete: 'cascade' }),
+		userId: createOwnerColumn(),
 		recordKey: bytea().notNull(),
 		revision: bigint({ mode: 'number' }).notNull(),
 		updatedAt: timestamp({ withTimezone: true }).notNull(),

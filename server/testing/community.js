@@ -5,7 +5,7 @@ import { spaces } from '../community/tables.js';
 import { grantModerator } from '../moderation/moderatorQueries.js';
 
 /**
- * Creates a space of its own for one test, with a moderator, two members and request helpers.
+ * Creates a space of its own for one test, with a moderator, two members and request functions.
  *
  * @param {object} server - From `startTestServer`.
  * @returns {Promise<object>}

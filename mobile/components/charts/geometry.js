@@ -46,9 +46,9 @@ export function toPathData(points) {
 export function selectLabelledPoints(points, minDistance) {
 	const selectedPoints = [];
 	for (const point of [...points].sort((first, second) => first.y - second.y)) {
-		const collides = ({ x, y }) =>
+		const isOverlapping = ({ x, y }) =>
 			Math.abs(x - point.x) < minDistance && Math.abs(y - point.y) < 2 * minDistance;
-		if (!selectedPoints.some(collides)) selectedPoints.push(point);
+		if (!selectedPoints.some(isOverlapping)) selectedPoints.push(point);
 	}
 	return selectedPoints;
 }
