@@ -1,4 +1,4 @@
-import { buildAttack } from '../core/testing/recordBuilders.js';
+import { buildAttack } from '@fernshade/core/testing';
 import { buildRecord, callApi, createMember } from './support/api.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getText, openTab } from './support/locators.js';
@@ -94,14 +94,14 @@ test('turning tracking off hides the cycle, and keeps it unless the member delet
 	const member = await createTrackingMember([buildPeriod('2026-03-02', '2026-03-06')]);
 	const page = await openApp(member, { ...BERLIN_DEVICE, path: '/more/settings' });
 	const trackingSwitch = page.getByRole('switch', { name: /^Cycle tracking/ });
-	async function turnOff(choice) {
+	async function disableTracking(choice) {
 		await expect(trackingSwitch).toBeChecked();
 		await trackingSwitch.click();
 		await getButton(page, `Turn off and ${choice} it`).click();
 		await expect(trackingSwitch).not.toBeChecked();
 	}
 
-	await turnOff('keep');
+	await disableTracking('keep');
 	await expect.poll(() => callApi(member, 'GET', '/me')).toMatchObject({ cycleTracking: false });
 	await page.goto('/cycle');
 	await openTab(page, 'More');
@@ -114,7 +114,7 @@ test('turning tracking off hides the cycle, and keeps it unless the member delet
 
 	await getButton(page, 'Settings').click();
 	await trackingSwitch.click();
-	await turnOff('delete');
+	await disableTracking('delete');
 	await trackingSwitch.click();
 	await getButton(page, 'Back').click();
 	await getButton(page, 'Cycle').click();

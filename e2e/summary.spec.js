@@ -1,4 +1,4 @@
-import { buildAttack, buildDose } from '../core/testing/recordBuilders.js';
+import { buildAttack, buildDose } from '@fernshade/core/testing';
 import { createMember } from './support/api.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getText } from './support/locators.js';

@@ -1,9 +1,10 @@
 import { flattenTrackingLog } from '@fernshade/core/schemas';
+import { createMigraineBuddyCsv } from '@fernshade/core/testing';
 import { callApi, createMember } from './support/api.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getText, openTab } from './support/locators.js';
 import { buildAttackRecords, buildDoseRecord } from './support/records.js';
-import { createMigraineBuddyCsv, downloadExport, pickImportFile } from './support/transfer.js';
+import { downloadExport, pickImportFile } from './support/transfer.js';
 
 const NOTE = '=Woke at 3, "sick"\nthen slept 😴';
 

@@ -1,8 +1,9 @@
+import { createMigraineBuddyCsv } from '@fernshade/core/testing';
 import { expect } from '@playwright/test';
 import { getButton, getText } from '../support/locators.js';
 import { buildAttackRecords, buildDoseRecord } from '../support/records.js';
 import { createScreenEntry } from '../support/screenEntries.js';
-import { createMigraineBuddyCsv, pickImportFile } from '../support/transfer.js';
+import { pickImportFile } from '../support/transfer.js';
 
 const DIARY_FILE = createMigraineBuddyCsv([
 	{ 'Pain Level': '6', 'Helpful Medication': '1x Sumatriptan 50mg Oral' },

@@ -1,5 +1,5 @@
+import { buildDailyDoses } from '@fernshade/core/testing';
 import { addMonths } from '@fernshade/core/time';
-import { buildDailyDoses } from '../../core/testing/recordBuilders.js';
 import { buildRecord } from './api.js';
 
 /** Builds two acute medications, a current preventive and a stopped one. */

@@ -1,11 +1,6 @@
 // A small log of October to December 2025 with known figures.
+import { buildAttack, buildDose, buildPainPoint, buildRecord } from '@fernshade/core/testing';
 import { addDays } from '@fernshade/core/time';
-import {
-	buildAttack,
-	buildDose,
-	buildPainPoint,
-	buildRecord,
-} from '../../core/testing/recordBuilders.js';
 
 /** Options of `openApp`. */
 export const QUARTER_CLOCK = { now: '2026-01-07T12:00:00Z', timezoneId: 'UTC' };

@@ -6,13 +6,8 @@ import {
 	MAX_HELPED_NOTE_LENGTH,
 	MAX_NAME_LENGTH,
 } from '@fernshade/core/schemas';
+import { buildAttack, buildDose, buildPainPoint, buildRecord } from '@fernshade/core/testing';
 import { addDays } from '@fernshade/core/time';
-import {
-	buildAttack,
-	buildDose,
-	buildPainPoint,
-	buildRecord,
-} from '../../core/testing/recordBuilders.js';
 
 export const SUMMARY_NOW = '2026-11-30T18:00:00Z';
 

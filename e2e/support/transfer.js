@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { getButton } from './locators.js';
 
-export { createMigraineBuddyCsv } from '../../core/import/__tests__/migraineBuddyFile.js';
-
 /** Picks a file with the given content on any step of the Import screen that offers it. */
 export async function pickImportFile(page, content, name = 'MigraineBuddy.csv') {
 	const [fileChooser] = await Promise.all([

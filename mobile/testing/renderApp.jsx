@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { splitIntoBatches } from '@fernshade/core/collections';
 import { DEFAULT_PROFILE, MAX_PUSH_RECORD_COUNT } from '@fernshade/core/schemas';
+import { createMemorySyncServer } from '@fernshade/dev/sync/memorySyncServer';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createAppRoot } from '@/createAppRoot';
 import { hideToast } from '@/stores/toastStore';
-import { createMemorySyncServer } from '../../dev/sync/memorySyncServer';
 import { createTestServices } from './createTestServices';
 import { installApiAdapter } from './installApiAdapter';
 
@@ -90,8 +90,11 @@ export async function openRoute(path) {
 	await advanceTime();
 }
 
-/** Presses a button by its name and lets the app respond. */
-export async function pressButton(name) {
-	fireEvent.press(screen.getByRole('button', { name }));
+/** Presses a control by its role and name, and lets the app respond. */
+export async function pressControl(role, name) {
+	fireEvent.press(screen.getByRole(role, { name }));
 	await advanceTime();
 }
+
+/** Calls `pressControl` for a button. */
+export const pressButton = (name) => pressControl('button', name);

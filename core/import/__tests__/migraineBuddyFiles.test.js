@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { createMigraineBuddyCsv, MIGRAINE_BUDDY_HEADERS } from '../../testing/migraineBuddyCsv.js';
 import { parseImportText } from '../index.js';
-import { createMigraineBuddyCsv, HEADERS } from './migraineBuddyFile.js';
 
 const CELLS = {
 	'Pain Level': '4',
@@ -22,7 +22,7 @@ const SPREADSHEET_VARIANTS = {
 	tabs: createFile({ delimiter: '\t', quotes: false }),
 	'tab-separated rows under the original header': createFile({ delimiter: '\t' }).replace(
 		/^"#".*$/m,
-		HEADERS.join(','),
+		MIGRAINE_BUDDY_HEADERS.join(','),
 	),
 	'other unit spellings in headers': CLEAN_FILE.replace('(min)', '（minutes）').replace(
 		' (min)',
@@ -37,8 +37,8 @@ const SPREADSHEET_VARIANTS = {
 	'a long health-events table': `${'1/2/25,,Cold,\n'.repeat(200)}${CLEAN_FILE}`,
 	'a separator line': `sep=;\n${createFile({ delimiter: ';' })}`,
 	'empty rows': `\n${CLEAN_FILE.replace('\n"1",', '\n,,,\n\n"1",')}\n , ,\n`,
-	'empty columns': createFile({ headers: ['', ...HEADERS, '', ''] }),
-	'reordered columns': createFile({ headers: [...HEADERS].reverse() }),
+	'empty columns': createFile({ headers: ['', ...MIGRAINE_BUDDY_HEADERS, '', ''] }),
+	'reordered columns': createFile({ headers: [...MIGRAINE_BUDDY_HEADERS].reverse() }),
 	'upper-case headers': CLEAN_FILE.replace(/^"#".*$/m, (line) => line.toUpperCase()),
 	'padded cells': createFile({}, { Started: ' 3/21/25  18:05 ', 'Pain Level': '\u00A04 ' }),
 	'formatted numbers': createFile({}, { 'Pain Level': '4,0', 'Start UTC Offset (min)': '+60.00' }),
@@ -82,7 +82,7 @@ describe('parseImportText with Migraine Buddy files', () => {
 
 	for (const [reason, line] of [
 		['not_an_attack', 'Total: 1 attack'],
-		['not_an_attack', HEADERS.join(',')],
+		['not_an_attack', MIGRAINE_BUDDY_HEADERS.join(',')],
 		['unbalanced_quote', '"2","3/22/25 8:00","01h 0'],
 		['extra_cells', `2,3/22/25 8:00,01h 00m${','.repeat(21)}first,second`],
 		['unsupported_encoding', `2,3/22/25 8:00,01h 00m${','.repeat(21)}Caf\uFFFD`],

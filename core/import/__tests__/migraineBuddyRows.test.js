@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { flattenTrackingLog } from '../../schemas/index.js';
+import { createMigraineBuddyCsv, MIGRAINE_BUDDY_HEADERS } from '../../testing/migraineBuddyCsv.js';
 import { parseImportText } from '../index.js';
-import { createMigraineBuddyCsv, HEADERS } from './migraineBuddyFile.js';
 
 const OPTIONS = { now: '2026-06-15T12:00:00+01:00', getUtcOffsetMinutes: () => -480 };
 
@@ -141,7 +141,7 @@ describe('parseImportText with Migraine Buddy rows', () => {
 		const { trackingLog } = parseRows(
 			[{ Started: '30/03/2025 1:30' }, { Started: '30/03/2025 3:00' }],
 			{ getUtcOffsetMinutes: (epochMs) => (epochMs < transitionMs ? 60 : 120) },
-			{ headers: HEADERS.filter((header) => !header.includes('Offset')) },
+			{ headers: MIGRAINE_BUDDY_HEADERS.filter((header) => !header.includes('Offset')) },
 		);
 		assert.deepEqual(
 			trackingLog.attacks.map(({ startAt, endAt }) => [startAt, endAt]),

@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import { SAMPLE_LOG } from '../../export/__tests__/sampleLog.js';
 import { serializeLogCsv, serializeLogJson } from '../../export/index.js';
 import { flattenTrackingLog, parseRecord } from '../../schemas/index.js';
+import { createMigraineBuddyCsv, MIGRAINE_BUDDY_HEADERS } from '../../testing/migraineBuddyCsv.js';
 import { ImportError, MAX_IMPORT_BYTES, parseImportText } from '../index.js';
-import { createMigraineBuddyCsv, HEADERS } from './migraineBuddyFile.js';
 import { NOW, trackingLogArbitrary } from './trackingLogArbitrary.js';
 
 const JSON_EXPORT = serializeLogJson(SAMPLE_LOG, { now: NOW });
@@ -115,7 +115,7 @@ describe('parseImportText', () => {
 
 		it('gives a valid result or a coded error for arbitrary cells', () => {
 			const cell = fc.array(fragment, { maxLength: 3 }).map((parts) => parts.join(''));
-			const row = fc.dictionary(fc.constantFrom(...HEADERS), cell, { maxKeys: 4 });
+			const row = fc.dictionary(fc.constantFrom(...MIGRAINE_BUDDY_HEADERS), cell, { maxKeys: 4 });
 			const property = fc.property(fc.array(row, { maxLength: 3 }), (rows) =>
 				assertResultOrCodedError(createMigraineBuddyCsv(rows)),
 			);

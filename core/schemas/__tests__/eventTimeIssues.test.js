@@ -4,13 +4,13 @@ import { findAttackEndIssue, findAttackStartIssue, findEventTimeIssue } from '..
 
 const toTime = (dayAndTime) => `2026-03-${dayAndTime}:00.000+05:30`;
 const now = toTime('10T01:00');
-const summarize = (issue) => issue && [issue.code, issue.correction];
+const summarizeIssue = (issue) => issue && [issue.code, issue.correction];
 
 describe('findEventTimeIssue', () => {
 	it('accepts now', () => assert.equal(findEventTimeIssue(now, { now }), null));
 
 	it('corrects a later time of today to yesterday', () => {
-		assert.deepEqual(summarize(findEventTimeIssue(toTime('10T23:00'), { now })), [
+		assert.deepEqual(summarizeIssue(findEventTimeIssue(toTime('10T23:00'), { now })), [
 			'future_time',
 			toTime('09T23:00'),
 		]);
@@ -36,7 +36,7 @@ describe('findAttackStartIssue', () => {
 		const painPoints = [{ at: toTime('08T10:00') }];
 		assert.equal(findAttackStartIssue({ startAt: toTime('08T10:00') }, { now, painPoints }), null);
 		assert.deepEqual(
-			summarize(findAttackStartIssue({ startAt: toTime('08T10:01') }, { now, painPoints })),
+			summarizeIssue(findAttackStartIssue({ startAt: toTime('08T10:01') }, { now, painPoints })),
 			['start_excludes_pain_point', toTime('08T10:00')],
 		);
 	});
@@ -45,7 +45,7 @@ describe('findAttackStartIssue', () => {
 describe('findAttackEndIssue', () => {
 	const startAt = toTime('08T22:00');
 	const checkEnd = (endAt, painPoints = []) =>
-		summarize(findAttackEndIssue({ startAt, endAt }, { now, painPoints }));
+		summarizeIssue(findAttackEndIssue({ startAt, endAt }, { now, painPoints }));
 
 	it('corrects an end before the start to the next morning', () => {
 		assert.deepEqual(checkEnd(toTime('08T07:00')), ['end_not_after_start', toTime('09T07:00')]);

@@ -1,6 +1,6 @@
+import { buildAttack, buildDose, buildRecord } from '@fernshade/core/testing';
 import { MINUTE_MS, toEpochMs } from '@fernshade/core/time';
 import { createSeededStore } from '@/testing/createSeededStore';
-import { buildAttack, buildDose, buildRecord } from '../../../core/testing/recordBuilders';
 import { createAttack, endAttack, updateAttack } from '../attackWrites';
 import { listDosesOnDate, loadDoseEditor, loadRecentDoses } from '../doseRepository';
 import { dismissFollowUp, logDose, rateDose, saveDose, toggleAttackDose } from '../doseWrites';

@@ -3,12 +3,16 @@ import { serializeLogJson } from '@fernshade/core/export';
 import { parseImportText } from '@fernshade/core/import';
 import { createTrackingLog, flattenTrackingLog } from '@fernshade/core/schemas';
 import { computeStatistics } from '@fernshade/core/statistics';
+import {
+	buildAttack,
+	buildDose,
+	buildPainPoint,
+	createMigraineBuddyCsv,
+} from '@fernshade/core/testing';
 import { addDays } from '@fernshade/core/time';
 import fc from 'fast-check';
 import { createTestStore } from '@/testing/createTestStore';
-import { createMigraineBuddyCsv } from '../../../core/import/__tests__/migraineBuddyFile';
 import { NOW, trackingLogArbitrary } from '../../../core/import/__tests__/trackingLogArbitrary';
-import { buildAttack, buildDose, buildPainPoint } from '../../../core/testing/recordBuilders';
 import { loadHomeOverview } from '../homeRepository';
 import { previewImport, writeImport } from '../importRepository';
 import { syncQueue } from '../tables';

@@ -1,5 +1,5 @@
+import { buildDailyDoses, buildDose, buildRecord } from '@fernshade/core/testing';
 import { createSeededStore } from '@/testing/createSeededStore';
-import { buildDailyDoses, buildDose, buildRecord } from '../../../core/testing/recordBuilders';
 import {
 	dismissMedicationNotice,
 	loadMedicationNotice,

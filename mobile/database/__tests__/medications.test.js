@@ -1,10 +1,5 @@
+import { buildAttack, buildDailyDoses, buildDose, buildRecord } from '@fernshade/core/testing';
 import { createSeededStore } from '@/testing/createSeededStore';
-import {
-	buildAttack,
-	buildDailyDoses,
-	buildDose,
-	buildRecord,
-} from '../../../core/testing/recordBuilders';
 import { loadMedicationOptions, pickDrugFields, planDoseCorrection } from '../medicationRepository';
 import { saveMedication } from '../medicationWrites';
 

@@ -1,10 +1,10 @@
+import { buildAttack, buildRecord } from '@fernshade/core/testing';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toEventTime } from '@fernshade/core/time';
 import { AlarmType, AndroidImportance } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { createNotifierFixture, waitUntilIdle } from '@/testing/createNotifierFixture';
 import { fakeNotifeeModule, notificationCenter } from '@/testing/fakeNotifeeModule';
 import { setTimeZone } from '@/testing/setTimeZone';
-import { buildAttack, buildRecord } from '../../../core/testing/recordBuilders';
 import { startNotifier } from '../notifier';
 
 const buildSchedule = (timeLocal, fields) =>

@@ -1,6 +1,6 @@
 import { createTrackingLog } from '@fernshade/core/schemas';
+import { buildAttack, buildRecord } from '@fernshade/core/testing';
 import { setTimeZone } from '@/testing/setTimeZone';
-import { buildAttack, buildRecord } from '../../../core/testing/recordBuilders';
 import { findDueCheckIn } from '../checkInTimes';
 
 const DUE_AT = '2026-06-15T20:00:00.000-07:00';

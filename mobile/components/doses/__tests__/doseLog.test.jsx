@@ -1,31 +1,26 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, openRoute, renderApp } from '@/testing/renderApp';
-
-async function pressControl(name, role = 'button') {
-	fireEvent.press(screen.getByRole(role, { name }));
-	await advanceTime();
-}
+import { openRoute, pressButton, pressControl, renderApp } from '@/testing/renderApp';
 
 describe('the dose log', () => {
 	it("logs a new member's first dose, corrects its use and class, and undoes that", async () => {
 		await renderApp();
-		await pressControl('Took medication');
+		await pressButton('Took medication');
 		fireEvent.changeText(screen.getByLabelText('Find a medication'), 'nurt');
-		await pressControl(/^Nurtec ODT/);
-		await pressControl('Preventive: on a schedule');
+		await pressButton(/^Nurtec ODT/);
+		await pressButton('Preventive: on a schedule');
 		expect(screen.getByText('Nurtec ODT logged')).toBeOnTheScreen();
 		expect(screen.queryByText(/^Last acute dose/)).toBeNull();
 
 		await openRoute('/medications');
-		await pressControl(/^Nurtec ODT/);
-		await pressControl('Acute', 'radio');
-		await pressControl(/^Class/);
-		await pressControl(/^Ditan/, 'radio');
-		await pressControl('Save');
-		await pressControl('Correct the past dose');
-		await pressControl(/1 day so far this month/);
+		await pressButton(/^Nurtec ODT/);
+		await pressControl('radio', 'Acute');
+		await pressButton(/^Class/);
+		await pressControl('radio', /^Ditan/);
+		await pressButton('Save');
+		await pressButton('Correct the past dose');
+		await pressButton(/1 day so far this month/);
 		expect(screen.getByLabelText(/^Ditan, 1\sday/)).toBeOnTheScreen();
-		await pressControl('Undo');
+		await pressButton('Undo');
 		expect(screen.getByText('No recent acute doses logged')).toBeOnTheScreen();
 	});
 });

@@ -1,12 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
-import { advanceTime, renderApp } from '@/testing/renderApp';
-
-async function pressControl(role, name) {
-	fireEvent.press(screen.getByRole(role, { name }));
-	await advanceTime();
-}
+import { pressButton, pressControl, renderApp } from '@/testing/renderApp';
 
 describe('PressureCard', () => {
 	it('asks for permission only at the switch, explains a denial, and sends a rounded position', async () => {
@@ -26,18 +21,18 @@ describe('PressureCard', () => {
 			coords: { latitude: 52.5163, longitude: -13.3777 },
 		});
 		await renderApp({ routes: { 'GET /pressure': getPressure } });
-		await pressControl('button', /Pressure unavailable for your area/);
+		await pressButton(/Pressure unavailable for your area/);
 		expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 
 		await pressControl('switch', /Location/);
 		expect(screen.getByRole('switch')).not.toBeChecked();
-		await pressControl('button', 'Open phone settings');
+		await pressButton('Open phone settings');
 		expect(Linking.openSettings).toHaveBeenCalled();
 
 		Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
 		Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
 		await pressControl('switch', /Location/);
-		await pressControl('button', 'Done');
+		await pressButton('Done');
 		expect(getPressure.mock.calls.map(([, params]) => params)).toMatchObject([
 			{ lat: 52.5, lon: -13.4 },
 		]);

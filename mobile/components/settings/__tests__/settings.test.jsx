@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 
 import { AccessibilityInfo, Animated, Dimensions, Pressable, StatusBar } from 'react-native';
@@ -6,12 +6,7 @@ import { ScreenStackItem } from 'react-native-screens';
 import RepeatedTapGuard from '@/components/ui/RepeatedTapGuard';
 import COLORS from '@/constants/colors.json';
 import { createTestServices } from '@/testing/createTestServices';
-import { advanceTime, renderApp } from '@/testing/renderApp';
-
-async function pressControl(role, name) {
-	fireEvent.press(screen.getByRole(role, { name }));
-	await advanceTime();
-}
+import { pressButton, pressControl, renderApp } from '@/testing/renderApp';
 
 const listStackAnimations = () =>
 	new Set(screen.UNSAFE_getAllByType(ScreenStackItem).map(({ props }) => props.stackAnimation));
@@ -56,7 +51,7 @@ describe('settings on a phone', () => {
 		await renderApp({ path: '/more/settings', profile: { textScale: 1.25 } });
 		expect(screen.getByText('Already set by your phone.')).toBeOnTheScreen();
 
-		await pressControl('button', /^Text size/);
+		await pressButton(/^Text size/);
 		expect(screen.getByText('Easy to read?')).toHaveStyle({ fontSize: 24 });
 		expect(screen.getByText('Easy to read?')).toHaveProp('allowFontScaling', false);
 		expect(screen.getByText(/text stays at 150%/)).toBeOnTheScreen();
@@ -69,7 +64,7 @@ describe('settings on a phone', () => {
 		for (const stepNumber of [1, 2, 3, 4]) {
 			expect(screen.getByText(`Step ${stepNumber} of 4`)).toBeOnTheScreen();
 			expect(screen.UNSAFE_queryAllByType(RepeatedTapGuard)).toHaveLength(0);
-			await pressControl('button', 'Skip this step');
+			await pressButton('Skip this step');
 		}
 		expect(screen.getByText('No attacks logged yet')).toBeOnTheScreen();
 		expect(screen.UNSAFE_queryAllByType(RepeatedTapGuard)).toHaveLength(1);

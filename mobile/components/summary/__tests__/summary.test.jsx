@@ -1,7 +1,7 @@
+import { buildAttack } from '@fernshade/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '@/testing/createTestServices';
 import { pressButton, renderApp } from '@/testing/renderApp';
-import { buildAttack } from '../../../../core/testing/recordBuilders';
 import { buildQuarterRecords, QUARTER_CLOCK } from '../../../../e2e/support/quarterLog';
 
 async function renderWithPrinter(options) {

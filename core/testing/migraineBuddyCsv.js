@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-export const HEADERS = [
+export const MIGRAINE_BUDDY_HEADERS = [
 	'#',
 	'Started',
 	'Lasted',
@@ -36,7 +36,10 @@ const DEFAULT_CELLS = {
  * @param {{ headers?: string[] }} [options] - Further keys configure Papa Parse.
  * @returns {string}
  */
-export function createMigraineBuddyCsv(attacks, { headers = HEADERS, ...config } = {}) {
+export function createMigraineBuddyCsv(
+	attacks,
+	{ headers = MIGRAINE_BUDDY_HEADERS, ...config } = {},
+) {
 	const attackRows = attacks.map((cells, index) =>
 		headers.map((header) => ({ '#': index + 1, ...DEFAULT_CELLS, ...cells })[header] ?? ''),
 	);

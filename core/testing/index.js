@@ -1,0 +1,2 @@
+export * from './migraineBuddyCsv.js';
+export * from './recordBuilders.js';
