@@ -1,4 +1,4 @@
-import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE } from '@fernshade/core/profile';
 import { callApi, createMember } from './support/api.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getSwitch, getText } from './support/locators.js';

@@ -1,4 +1,4 @@
-import { flattenTrackingLog } from '@fernshade/core/schemas';
+import { flattenTrackingLog } from '@fernshade/core/records';
 import { createMigraineBuddyCsv } from '@fernshade/core/testing';
 import { callApi, createMember } from './support/api.js';
 import { expect, test } from './support/fixtures.js';

@@ -1,4 +1,4 @@
-import { flattenTrackingLog } from '../schemas/index.js';
+import { flattenTrackingLog } from '../records/index.js';
 import { getEarlySignsByAttackId, resolveEarlySigns } from '../statistics/index.js';
 
 /**

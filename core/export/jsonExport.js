@@ -1,5 +1,5 @@
 import { processIncrementally, runToCompletion } from '../progress/index.js';
-import { createTrackingLog, LOG_KEYS } from '../schemas/index.js';
+import { createTrackingLog, LOG_KEYS } from '../records/index.js';
 import { listExportRecords } from './exportRecords.js';
 
 export const LOG_FORMAT = 'fernshade-log';

@@ -1,5 +1,5 @@
 import { LOG_FORMAT, LOG_VERSION } from '../export/jsonExport.js';
-import { createTrackingLog, LOG_KEYS } from '../schemas/index.js';
+import { createTrackingLog, LOG_KEYS } from '../records/index.js';
 import { ImportError } from './ImportError.js';
 import { parseUniqueRows } from './parseUniqueRows.js';
 import { validateRecord } from './validateRecord.js';

@@ -1,5 +1,5 @@
 import { getMedicationKey } from '../catalogs/index.js';
-import { flattenTrackingLog } from '../schemas/index.js';
+import { flattenTrackingLog } from '../records/index.js';
 import { applyEndAnswers, listEndPrompts } from './unendedAttacks.js';
 
 /** A member who starts a new account enters these again, under new ids, before importing. */

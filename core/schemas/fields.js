@@ -1,8 +1,6 @@
 import * as z from 'zod/mini';
+import { MAX_YEAR, MIN_YEAR } from '../records/index.js';
 import { addIssue } from './issues.js';
-
-export const MIN_YEAR = 1950;
-export const MAX_YEAR = 2199;
 
 // With the `u` flag a surrogate pair is one code point, so the range matches only unpaired ones.
 const INVALID_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;

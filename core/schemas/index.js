@@ -10,4 +10,3 @@ export * from './records.js';
 export * from './signIn.js';
 export * from './summaryOptions.js';
 export * from './sync.js';
-export * from './trackingLog.js';

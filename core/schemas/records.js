@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 import * as z from 'zod/mini';
+import { DISABILITY_LEVELS, HELPED_VALUES, MAX_PAIN_LEVEL } from '../records/index.js';
 import { compareEventTimes } from '../time/index.js';
 import {
 	createTextSchema,
@@ -10,14 +11,11 @@ import {
 } from './fields.js';
 import { addIssue } from './issues.js';
 
-export const MAX_PAIN_LEVEL = 10;
 export const MAX_NAME_LENGTH = 100;
 const MAX_STRENGTH_LENGTH = 50;
 export const MAX_HELPED_NOTE_LENGTH = 500;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_CHIP_COUNT = 100;
-export const HELPED_VALUES = ['yes', 'no', 'unsure'];
-export const DISABILITY_LEVELS = ['none', 'partial', 'complete'];
 
 const RECORD_ID_NAMESPACE = '5d0c2f6e-8a41-4b57-9c3e-71f4a6b9d208';
 

@@ -1,4 +1,4 @@
-import { createTrackingLog } from '@fernshade/core/schemas';
+import { createTrackingLog } from '@fernshade/core/records';
 import { addMonths, getMonth, listMonths, toEpochMs } from '@fernshade/core/time';
 import { generateMedications } from './trackingLog/entries.js';
 import { generateMonth } from './trackingLog/generateMonth.js';

@@ -1,4 +1,4 @@
-import { flattenTrackingLog } from '@fernshade/core/schemas';
+import { flattenTrackingLog } from '@fernshade/core/records';
 import { toEventTime } from '@fernshade/core/time';
 import { generateTrackingLog } from './generateTrackingLog.js';
 import { seedCommunity } from './seedCommunity.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { flattenTrackingLog } from '@fernshade/core/schemas';
+import { flattenTrackingLog } from '@fernshade/core/records';
 import { HOUR_MS, toEventTime } from '@fernshade/core/time';
 import { generateTrackingLog } from '../../dev/seed/generateTrackingLog.js';
 

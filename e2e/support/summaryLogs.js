@@ -1,11 +1,7 @@
 // Tracking logs that fill the doctor summary of September to November 2026.
 import { BUILT_IN_CHIPS, DRUG_CLASS_LABELS } from '@fernshade/core/catalogs';
-import {
-	createTrackingLog,
-	DISABILITY_LEVELS,
-	MAX_HELPED_NOTE_LENGTH,
-	MAX_NAME_LENGTH,
-} from '@fernshade/core/schemas';
+import { createTrackingLog, DISABILITY_LEVELS } from '@fernshade/core/records';
+import { MAX_HELPED_NOTE_LENGTH, MAX_NAME_LENGTH } from '@fernshade/core/schemas';
 import { buildAttack, buildDose, buildPainPoint, buildRecord } from '@fernshade/core/testing';
 import { addDays } from '@fernshade/core/time';
 

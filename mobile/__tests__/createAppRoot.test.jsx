@@ -1,4 +1,4 @@
-import { flattenTrackingLog } from '@fernshade/core/schemas';
+import { flattenTrackingLog } from '@fernshade/core/records';
 import { toEventTime } from '@fernshade/core/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import SearchX from 'lucide-react-native/icons/search-x';

@@ -1,4 +1,4 @@
-import { MAX_YEAR, MIN_YEAR } from '@fernshade/core/schemas';
+import { MAX_YEAR, MIN_YEAR } from '@fernshade/core/records';
 import {
 	getPeakPainByAttackId,
 	listAttackDates,
@@ -7,6 +7,7 @@ import {
 import { compareEventTimes, getLocalDate, toEventTime } from '@fernshade/core/time';
 import { sql } from 'drizzle-orm';
 import { getStoredRecords } from './recordRepository';
+import { loadStatistics } from './statisticsRepository';
 import { loadTrackingLog } from './trackingLogRepository';
 
 const LISTED_TYPES = ['attack', 'earlySign', 'medicationDose'];
@@ -84,4 +85,20 @@ export async function loadHistory(reader, { range, recordCount, now }) {
 		endDate: `${MAX_YEAR}-12-31`,
 	};
 	return { entries: await loadEntries(reader, pageRange, now), hasMore: pageStartDate !== null };
+}
+
+/**
+ * Loads History's entries together with its calendar's month, so that both render in one pass.
+ *
+ * @param {object} reader
+ * @param {{ month: string, now: string }} params - With those of `loadHistory`.
+ * @returns {Promise<{ entries: object[], hasMore: boolean, monthStatistics: object }>}
+ */
+export async function loadHistoryOverview(reader, { month, ...params }) {
+	const { months } = await loadStatistics(reader, {
+		startMonth: month,
+		endMonth: month,
+		now: params.now,
+	});
+	return { ...(await loadHistory(reader, params)), monthStatistics: months[0] };
 }

@@ -1,5 +1,5 @@
 import { getSum } from '@fernshade/core/collections';
-import { createTrackingLog } from '@fernshade/core/schemas';
+import { createTrackingLog } from '@fernshade/core/records';
 import { DAY_MS } from '@fernshade/core/time';
 import { count, isNotNull, sql } from 'drizzle-orm';
 import { selectRecords } from './recordRepository';

@@ -1,4 +1,4 @@
-import { DEFAULT_PROFILE, MAX_TEXT_SCALE } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE, MAX_TEXT_SCALE } from '@fernshade/core/profile';
 import COLORS from '@/constants/colors.json';
 
 /** Rows stack when the window is narrower than this, measured in unscaled text. */

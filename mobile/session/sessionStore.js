@@ -1,4 +1,4 @@
-import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE } from '@fernshade/core/profile';
 import { createStore } from 'zustand';
 import { deleteServerAccount } from '@/api/account';
 import { createSession, requestSignInCode, revokeSession } from '@/api/auth';

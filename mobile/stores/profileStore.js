@@ -1,4 +1,5 @@
-import { DEFAULT_PROFILE, profileChangesSchema } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE } from '@fernshade/core/profile';
+import { profileChangesSchema } from '@fernshade/core/schemas';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { createStore } from 'zustand';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { splitIntoBatches } from '@fernshade/core/collections';
-import { DEFAULT_PROFILE, MAX_PUSH_RECORD_COUNT } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE } from '@fernshade/core/profile';
+import { MAX_PUSH_RECORD_COUNT } from '@fernshade/core/schemas';
 import { createMemorySyncServer } from '@fernshade/dev/sync/memorySyncServer';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';

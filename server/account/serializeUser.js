@@ -1,4 +1,4 @@
-import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE } from '@fernshade/core/profile';
 import { getModeratorSpaceIds } from '../moderation/moderatorQueries.js';
 
 /**

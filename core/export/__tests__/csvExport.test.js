@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import Papa from 'papaparse';
-import { createTrackingLog, flattenTrackingLog, RECORD_TYPES } from '../../schemas/index.js';
+import { createTrackingLog, flattenTrackingLog } from '../../records/index.js';
+import { RECORD_TYPES } from '../../schemas/index.js';
 import { serializeLogCsv } from '../index.js';
 import { ATTACK, createRecord, NOW, SAMPLE_LOG } from './sampleLog.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { createTrackingLog } from '../../schemas/index.js';
+import { createTrackingLog } from '../../records/index.js';
 import { addDays } from '../../time/index.js';
 import { createJsonExportTask, serializeLogJson } from '../index.js';
 import { ATTACK, createRecord, NOW, SAMPLE_LOG } from './sampleLog.js';

@@ -1,4 +1,5 @@
-import { createTrackingLog, deriveRecordId, parseRecord } from '../../schemas/index.js';
+import { createTrackingLog } from '../../records/index.js';
+import { deriveRecordId, parseRecord } from '../../schemas/index.js';
 
 export const NOW = '2026-06-15T12:00:00.000-07:00';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { flattenTrackingLog } from '../../schemas/index.js';
+import { flattenTrackingLog } from '../../records/index.js';
 import { createMigraineBuddyCsv, MIGRAINE_BUDDY_HEADERS } from '../../testing/migraineBuddyCsv.js';
 import { parseImportText } from '../index.js';
 

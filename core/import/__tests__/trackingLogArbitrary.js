@@ -1,11 +1,7 @@
 import fc from 'fast-check';
 import { BUILT_IN_CHIPS } from '../../catalogs/index.js';
-import {
-	createTrackingLog,
-	deriveRecordId,
-	HELPED_VALUES,
-	parseRecord,
-} from '../../schemas/index.js';
+import { createTrackingLog, HELPED_VALUES } from '../../records/index.js';
+import { deriveRecordId, parseRecord } from '../../schemas/index.js';
 import { DAY_MS, getLocalDate, getLocalTime, toEpochMs, toEventTime } from '../../time/index.js';
 
 export const NOW = '2026-06-15T12:00:00.000+02:00';

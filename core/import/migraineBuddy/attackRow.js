@@ -1,5 +1,6 @@
 import { getNameKey } from '../../catalogs/index.js';
-import { deriveRecordId, MAX_NOTE_LENGTH, MAX_PAIN_LEVEL } from '../../schemas/index.js';
+import { MAX_PAIN_LEVEL } from '../../records/index.js';
+import { deriveRecordId, MAX_NOTE_LENGTH } from '../../schemas/index.js';
 import { toEpochMs } from '../../time/index.js';
 import { ImportError } from '../ImportError.js';
 import { validateRecord } from '../validateRecord.js';

@@ -1,4 +1,4 @@
-import { createTrackingLog } from '../../schemas/index.js';
+import { createTrackingLog } from '../../records/index.js';
 import { parseUniqueRows } from '../parseUniqueRows.js';
 import { createUnendedRow, selectStaleAttacks } from '../unendedAttacks.js';
 import { createRowParser, SOURCE } from './attackRow.js';

@@ -1,5 +1,5 @@
 // Reads `Started` as Migraine Buddy writes it in any region, and as spreadsheets save it again.
-import { MAX_YEAR, MIN_YEAR } from '../../schemas/index.js';
+import { MAX_YEAR, MIN_YEAR } from '../../records/index.js';
 import { DAY_MS, getOffsetMinutes, MINUTE_MS } from '../../time/index.js';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];

@@ -1,4 +1,4 @@
-import { createTrackingLog } from '../../schemas/index.js';
+import { createTrackingLog } from '../../records/index.js';
 import { computeStatistics } from '../index.js';
 
 /**

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { createTrackingLog } from '../../schemas/index.js';
+import { createTrackingLog } from '../../records/index.js';
 import { buildAttack, buildRecord } from '../../testing/recordBuilders.js';
 import { HOUR_MS } from '../../time/index.js';
 import { getEarlySignsByAttackId, resolveEarlySigns } from '../index.js';

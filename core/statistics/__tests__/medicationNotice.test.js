@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { createTrackingLog } from '../../schemas/index.js';
+import { createTrackingLog } from '../../records/index.js';
 import { buildDailyDoses, buildDose, buildRecord } from '../../testing/recordBuilders.js';
 import { addMonths } from '../../time/index.js';
 import { getMedicationNotice } from '../index.js';

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { flattenTrackingLog, parseRecord } from '@fernshade/core/schemas';
+import { flattenTrackingLog } from '@fernshade/core/records';
+import { parseRecord } from '@fernshade/core/schemas';
 import {
 	computeStatistics,
 	getMedicationNotice,

@@ -1,4 +1,4 @@
-import { DISABILITY_LEVELS } from '@fernshade/core/schemas';
+import { DISABILITY_LEVELS } from '@fernshade/core/records';
 import { useTranslation } from 'react-i18next';
 import Field from '@/components/ui/Field';
 import SegmentedControl from '@/components/ui/SegmentedControl';

@@ -1,4 +1,4 @@
-import { MAX_PAIN_LEVEL } from '@fernshade/core/schemas';
+import { MAX_PAIN_LEVEL } from '@fernshade/core/records';
 import { compareEventTimes, toEpochMs } from '@fernshade/core/time';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { MAX_PAIN_LEVEL } from '@fernshade/core/schemas';
+import { MAX_PAIN_LEVEL } from '@fernshade/core/records';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Field from '@/components/ui/Field';

@@ -1,4 +1,4 @@
-import { MAX_PAIN_LEVEL } from '@fernshade/core/schemas';
+import { MAX_PAIN_LEVEL } from '@fernshade/core/records';
 import i18next from 'i18next';
 
 export const PAIN_LEVELS = Array.from({ length: MAX_PAIN_LEVEL + 1 }, (_, level) => level);

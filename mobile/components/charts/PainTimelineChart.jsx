@@ -1,4 +1,4 @@
-import { MAX_PAIN_LEVEL } from '@fernshade/core/schemas';
+import { MAX_PAIN_LEVEL } from '@fernshade/core/records';
 import { compareEventTimes, getLocalDate, toEpochMs } from '@fernshade/core/time';
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';

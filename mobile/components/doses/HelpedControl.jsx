@@ -1,4 +1,4 @@
-import { HELPED_VALUES } from '@fernshade/core/schemas';
+import { HELPED_VALUES } from '@fernshade/core/records';
 import { useTranslation } from 'react-i18next';
 import SegmentedControl from '@/components/ui/SegmentedControl';
 

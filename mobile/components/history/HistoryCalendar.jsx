@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import MonthCalendar from '@/components/ui/MonthCalendar';
 import Text from '@/components/ui/Text';
-import { loadStatistics } from '@/database/statisticsRepository';
-import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 
 /** Marks a month's attack and medication days. Choosing a month or a day filters the list. */
-export default function HistoryCalendar({ filter: { month, date, range }, today, onFilterChange }) {
+export default function HistoryCalendar({
+	filter: { month, date, range },
+	monthStatistics,
+	today,
+	onFilterChange,
+}) {
 	const { t } = useTranslation('history');
-	const monthStatistics = useTrackingQuery(loadStatistics, { startMonth: month, endMonth: month })
-		.data?.months[0];
 
 	function getMarking(markedDate) {
 		const day = monthStatistics?.days.find((candidate) => candidate.date === markedDate);

@@ -11,7 +11,7 @@ import FloatingButton from '@/components/ui/FloatingButton';
 import QueryBoundary from '@/components/ui/QueryBoundary';
 import Screen from '@/components/ui/Screen';
 import Text from '@/components/ui/Text';
-import { loadHistory } from '@/database/historyRepository';
+import { loadHistoryOverview } from '@/database/historyRepository';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGetNow } from '@/hooks/useGetNow';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
@@ -20,7 +20,7 @@ import HistoryCalendar from './HistoryCalendar';
 import HistoryEntryCard from './HistoryEntryCard';
 import { useHistoryFilter } from './useHistoryFilter';
 
-const INITIAL_RECORD_COUNT = 50;
+const INITIAL_RECORD_COUNT = 30;
 
 export default function HistoryScreen() {
 	const { t } = useTranslation('history');
@@ -29,42 +29,55 @@ export default function HistoryScreen() {
 	const [filter, setFilter] = useHistoryFilter(today);
 	const [recordCount, setRecordCount] = useState(INITIAL_RECORD_COUNT);
 	const [isAdding, setIsAdding] = useState(false);
-	const query = useTrackingQuery(loadHistory, { range: filter.range, recordCount });
+	const query = useTrackingQuery(loadHistoryOverview, {
+		month: filter.month,
+		range: filter.range,
+		recordCount,
+	});
 	const rangeTitle =
 		filter.range &&
 		(filter.date ? formatDate(filter.date, 'full') : formatDate(filter.month, 'monthYear'));
 
+	if (!query.data) {
+		return (
+			<Screen kind="tab" title={t('tabs.history')}>
+				<QueryBoundary query={query} />
+			</Screen>
+		);
+	}
+
 	function loadOlderEntries() {
 		// The list is reloaded from its top, so doubling keeps the total work linear.
-		if (query.data?.hasMore && !query.isPlaceholderData) setRecordCount(recordCount * 2);
+		if (query.data.hasMore && !query.isPlaceholderData) setRecordCount(recordCount * 2);
 	}
 
 	return (
 		<Screen kind="tab" title={t('tabs.history')} isScrollable={false}>
 			<CardList
-				data={query.data?.entries}
+				data={query.data.entries}
 				renderItem={({ item }) => <HistoryEntryCard entry={item} today={today} />}
 				onEndReached={loadOlderEntries}
 				ListHeaderComponent={
 					<View className="gap-4 pb-2">
-						<HistoryCalendar filter={filter} today={today} onFilterChange={setFilter} />
+						<HistoryCalendar
+							filter={filter}
+							monthStatistics={query.data.monthStatistics}
+							today={today}
+							onFilterChange={setFilter}
+						/>
 						<Text role="heading" aria-level={2} variant="label">
 							{rangeTitle ?? t('allEntries')}
 						</Text>
 					</View>
 				}
 				ListEmptyComponent={
-					<QueryBoundary query={query}>
-						{() => (
-							<FirstDownloadGate>
-								<EmptyState
-									icon={CalendarDays}
-									title={t(filter.range ? 'empty.filteredTitle' : 'empty.title')}
-									description={t('empty.description')}
-								/>
-							</FirstDownloadGate>
-						)}
-					</QueryBoundary>
+					<FirstDownloadGate>
+						<EmptyState
+							icon={CalendarDays}
+							title={t(filter.range ? 'empty.filteredTitle' : 'empty.title')}
+							description={t('empty.description')}
+						/>
+					</FirstDownloadGate>
 				}
 				floatingButton={
 					<FloatingButton icon={Plus} label={t('add.title')} onPress={() => setIsAdding(true)} />

@@ -7,7 +7,7 @@ import RecoveryCard from '@/components/account/RecoveryCard';
 import EndPromptSheet from '@/components/attacks/EndPromptSheet';
 import FollowUpCard from '@/components/attacks/FollowUpCard';
 import OngoingAttackCard from '@/components/attacks/OngoingAttackCard';
-import { useLogAttack } from '@/components/attacks/useLogAttack';
+import { useLogAttack, useLogAttackPreload } from '@/components/attacks/useLogAttack';
 import RecentDoseCard from '@/components/doses/RecentDoseCard';
 import TookMedicationButton from '@/components/doses/TookMedicationButton';
 import { useDoseSheet } from '@/components/doses/useDoseSheet';
@@ -38,6 +38,7 @@ export default function HomeScreen() {
 	const logAttack = useLogAttack();
 	const [doseSheet, openDoseSheet] = useDoseSheet();
 	const query = useTrackingQuery(loadHomeOverview);
+	useLogAttackPreload(query.data !== undefined);
 	const { now = getNow(), ongoing, followUpAttack, endPrompt, lastAttackDate } = query.data ?? {};
 
 	// Where space allows, these sit in the footer, near the thumb; otherwise they lead the content.

@@ -1,4 +1,4 @@
-import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@fernshade/core/schemas';
+import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from '@fernshade/core/profile';
 import i18next from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

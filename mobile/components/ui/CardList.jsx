@@ -13,6 +13,7 @@ export default function CardList({ floatingButton, ...props }) {
 				ItemSeparatorComponent={CardGap}
 				// New rows are inserted at the top and must become visible there.
 				maintainVisibleContentPosition={{ disabled: true }}
+				drawDistance={250}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={{
 					paddingHorizontal: 16,

@@ -1,4 +1,4 @@
-import { MIN_YEAR } from '@fernshade/core/schemas';
+import { MIN_YEAR } from '@fernshade/core/records';
 import { addMonths } from '@fernshade/core/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { serializeLogJson } from '@fernshade/core/export';
 import { parseImportText } from '@fernshade/core/import';
-import { createTrackingLog, flattenTrackingLog } from '@fernshade/core/schemas';
+import { createTrackingLog, flattenTrackingLog } from '@fernshade/core/records';
 import { computeStatistics } from '@fernshade/core/statistics';
 import {
 	buildAttack,

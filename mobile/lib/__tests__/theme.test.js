@@ -1,4 +1,4 @@
-import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE } from '@fernshade/core/profile';
 import appConfig from '@/app.config';
 import COLORS from '@/constants/colors.json';
 import { getFontMetrics, resolveTextScale, resolveTheme, STARTUP_THEME } from '../theme';

@@ -1,4 +1,4 @@
-import { createTrackingLog } from '@fernshade/core/schemas';
+import { createTrackingLog } from '@fernshade/core/records';
 import { buildAttack, buildRecord } from '@fernshade/core/testing';
 import { setTimeZone } from '@/testing/setTimeZone';
 import { findDueCheckIn } from '../checkInTimes';

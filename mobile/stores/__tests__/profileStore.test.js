@@ -1,4 +1,4 @@
-import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE } from '@fernshade/core/profile';
 import { createTestStore } from '@/testing/createTestStore';
 import { loadProfileStore } from '../profileStore';
 import { useToastStore } from '../toastStore';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
-import { DEFAULT_PROFILE } from '@fernshade/core/schemas';
+import { DEFAULT_PROFILE } from '@fernshade/core/profile';
 import { HOUR_MS, MINUTE_MS } from '@fernshade/core/time';
 import {
 	assertErrorResponse,
