@@ -33,10 +33,10 @@ function ScheduleList({ schedules }) {
 	// The id exists before the tap, so repeated taps write one record.
 	const newSchedule = { id: generateUuid(), ...SUGGESTED_FIELDS };
 
-	async function saveSchedule(schedule) {
+	async function saveSchedule(schedule, onSaved) {
 		const { isSaved } = await writeTracking((writer) => writer.create('checkInSchedule', schedule));
 		if (!isSaved) return;
-		closeEditor();
+		onSaved?.();
 		if (schedule.enabled) await requestPermission();
 	}
 
@@ -45,7 +45,7 @@ function ScheduleList({ schedules }) {
 		const isDuplicate = ({ timeLocal, days }) =>
 			timeLocal === fields.timeLocal && days.join() === fields.days.join();
 		const { id } = (isNew && schedules.find(isDuplicate)) || editedSchedule;
-		return saveSchedule({ ...editedSchedule, ...fields, id });
+		return saveSchedule({ ...editedSchedule, ...fields, id }, closeEditor);
 	}
 
 	async function deleteEditedSchedule() {
