@@ -1,30 +1,9 @@
-import { parseRecord } from '@fernshade/core/schemas';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { startAttack } from '@/database/attackWrites';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
 import { quickLogStore } from '@/stores/quickLogStore';
 import { hideToast } from '@/stores/toastStore';
-
-const PRELOAD_DELAY_MS = 100;
-
-/** Evaluates the two large modules that the first tap needs: Metro loads a module at its first use. */
-const preloadModules = () => [parseRecord, GestureDetector];
-
-/**
- * Prepares the first Log attack tap, once start-up no longer competes with it.
- *
- * @param {boolean} isHomeShown
- */
-export function useLogAttackPreload(isHomeShown) {
-	useEffect(() => {
-		if (!isHomeShown) return undefined;
-		const timeoutId = setTimeout(preloadModules, PRELOAD_DELAY_MS);
-		return () => clearTimeout(timeoutId);
-	}, [isHomeShown]);
-}
 
 /**
  * Returns the action of every Log attack button: it commits an attack, then opens Quick Log. With an

@@ -7,7 +7,7 @@ import RecoveryCard from '@/components/account/RecoveryCard';
 import EndPromptSheet from '@/components/attacks/EndPromptSheet';
 import FollowUpCard from '@/components/attacks/FollowUpCard';
 import OngoingAttackCard from '@/components/attacks/OngoingAttackCard';
-import { useLogAttack, useLogAttackPreload } from '@/components/attacks/useLogAttack';
+import { useLogAttack } from '@/components/attacks/useLogAttack';
 import RecentDoseCard from '@/components/doses/RecentDoseCard';
 import TookMedicationButton from '@/components/doses/TookMedicationButton';
 import { useDoseSheet } from '@/components/doses/useDoseSheet';
@@ -27,6 +27,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useGetNow } from '@/hooks/useGetNow';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import MigraineModeButton from './MigraineModeButton';
+import { useModulePreload } from './useModulePreload';
 import WeekCard from './WeekCard';
 
 export default function HomeScreen() {
@@ -38,7 +39,7 @@ export default function HomeScreen() {
 	const logAttack = useLogAttack();
 	const [doseSheet, openDoseSheet] = useDoseSheet();
 	const query = useTrackingQuery(loadHomeOverview);
-	useLogAttackPreload(query.data !== undefined);
+	useModulePreload(query.data !== undefined);
 	const { now = getNow(), ongoing, followUpAttack, endPrompt, lastAttackDate } = query.data ?? {};
 
 	// Where space allows, these sit in the footer, near the thumb; otherwise they lead the content.

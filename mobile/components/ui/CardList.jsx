@@ -14,6 +14,8 @@ export default function CardList({ floatingButton, ...props }) {
 				// New rows are inserted at the top and must become visible there.
 				maintainVisibleContentPosition={{ disabled: true }}
 				drawDistance={250}
+				// Each batch of the first render is a layout pass; this many rows fill a screen in one.
+				overrideProps={{ initialDrawBatchSize: 5 }}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={{
 					paddingHorizontal: 16,
