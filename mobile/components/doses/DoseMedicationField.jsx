@@ -9,7 +9,6 @@ import Chip from '@/components/ui/Chip';
 import ChipGroup from '@/components/ui/ChipGroup';
 import Sheet from '@/components/ui/Sheet';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useGuardedSheet } from '@/hooks/useGuardedSheet';
 
 /** Chooses a dose's `medication` among the usual ones, or by search. */
 export default function DoseMedicationField({
@@ -21,7 +20,7 @@ export default function DoseMedicationField({
 }) {
 	const { t } = useTranslation('medications');
 	const { formatMedication } = useFormatters();
-	const { isOpen, setSheetOpen, tapGuard } = useGuardedSheet();
+	const [isOpen, setIsOpen] = useState(false);
 	const [initialMedication] = useState(medication);
 	const options = removeDuplicates(
 		[...usualMedications, initialMedication, medication].filter(({ name }) => name !== ''),
@@ -37,7 +36,7 @@ export default function DoseMedicationField({
 	}
 
 	function selectSearchResult(result) {
-		setSheetOpen(false);
+		setIsOpen(false);
 		onSelect(result);
 	}
 
@@ -52,9 +51,9 @@ export default function DoseMedicationField({
 					onPress={() => onSelect(option)}
 				/>
 			))}
-			<Chip icon={Search} label={t('search.label')} onPress={() => setSheetOpen(true)} />
+			<Chip icon={Search} label={t('search.label')} onPress={() => setIsOpen(true)} />
 			{isOpen && (
-				<Sheet title={t('medication')} onClose={() => setSheetOpen(false)}>
+				<Sheet title={t('medication')} onClose={() => setIsOpen(false)}>
 					<MedicationSearch
 						usualMedications={usualMedications}
 						otherMedications={otherMedications}
@@ -62,7 +61,6 @@ export default function DoseMedicationField({
 					/>
 				</Sheet>
 			)}
-			{tapGuard}
 		</ChipGroup>
 	);
 }

@@ -8,10 +8,11 @@ import QueryBoundary from '@/components/ui/QueryBoundary';
 import Sheet from '@/components/ui/Sheet';
 import { loadMedicationOptions } from '@/database/medicationRepository';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import { useLogDose } from './useLogDose';
 
 /** Logs a dose with one tap on a medication, then closes. */
-export default function DoseSheet({ startTapGuard, onClose }) {
+export default function DoseSheet({ onClose }) {
 	const { t } = useTranslation('medications');
 	const query = useTrackingQuery(loadMedicationOptions);
 	const logDose = useLogDose();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '@/components/ui/Button';
-import RepeatedTapGuard from '@/components/ui/RepeatedTapGuard';
 import Row from '@/components/ui/Row';
 import Text from '@/components/ui/Text';
 import { useTheme } from '@/context/ThemeContext';
 import { markDosesAsked, rateDose } from '@/database/doseWrites';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import HelpedControl from './HelpedControl';
 
 /** Asks about the first of `doses`. Skip dismisses all of them for good. */
@@ -19,8 +19,15 @@ export default function RatingOffer({ doses, lastDoseId, now }) {
 	const [dose] = doses;
 	const name = formatMedication(dose);
 
-	const handleRating = (helped) =>
+	function handleRating(helped) {
+		startTapGuard();
 		writeTracking((writer) => rateDose(writer, dose, helped), { undoMessage: t('rating.saved') });
+	}
+
+	function handleSkip() {
+		startTapGuard();
+		writeTracking((writer) => markDosesAsked(writer, doses));
+	}
 
 	return (
 		<View className="gap-1.5 px-4 pb-3 pt-2">
@@ -44,10 +51,9 @@ export default function RatingOffer({ doses, lastDoseId, now }) {
 					size="small"
 					tone="muted"
 					label={t('rating.skip')}
-					onPress={() => writeTracking((writer) => markDosesAsked(writer, doses))}
+					onPress={handleSkip}
 				/>
 			</Row>
-			<RepeatedTapGuard key={dose.id} />
 		</View>
 	);
 }

@@ -1,20 +1,12 @@
-import { useGuardedSheet } from '@/hooks/useGuardedSheet';
+import { useState } from 'react';
 import DoseSheet from './DoseSheet';
 
 /**
- * Gives a screen the dose sheet. Whenever it opens or closes, the rest of a double tap is absorbed:
- * it could log a dose, or end the attack behind the sheet.
+ * Gives a screen the dose sheet.
  *
  * @returns {[import('react').ReactNode, () => void]} The element to render, and its opener.
  */
 export function useDoseSheet() {
-	const { isOpen, setSheetOpen, tapGuard, startTapGuard } = useGuardedSheet();
-
-	const element = (
-		<>
-			{isOpen && <DoseSheet startTapGuard={startTapGuard} onClose={() => setSheetOpen(false)} />}
-			{tapGuard}
-		</>
-	);
-	return [element, () => setSheetOpen(true)];
+	const [isOpen, setIsOpen] = useState(false);
+	return [isOpen && <DoseSheet onClose={() => setIsOpen(false)} />, () => setIsOpen(true)];
 }

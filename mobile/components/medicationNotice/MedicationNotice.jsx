@@ -7,16 +7,15 @@ import {
 	dismissMedicationNotice,
 	loadMedicationNotice,
 } from '@/database/medicationNoticeRepository';
-import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
 import { useTrackingQuery } from '@/hooks/useTrackingQuery';
 import { useTrackingWrite } from '@/hooks/useTrackingWrite';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import NoticeCard from './NoticeCard';
 
 /** The notice on Home, while it is visible. */
 export default function MedicationNotice() {
 	const { t } = useTranslation('medications');
 	const writeTracking = useTrackingWrite();
-	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
 	const query = useTrackingQuery(loadMedicationNotice);
 	if (query.isPending) return null;
 
@@ -38,11 +37,8 @@ export default function MedicationNotice() {
 		</>
 	);
 	return (
-		<>
-			<QueryBoundary query={query}>
-				{({ isVisible, months }) => isVisible && <NoticeCard months={months} footer={actions} />}
-			</QueryBoundary>
-			{tapGuard}
-		</>
+		<QueryBoundary query={query}>
+			{({ isVisible, months }) => isVisible && <NoticeCard months={months} footer={actions} />}
+		</QueryBoundary>
 	);
 }

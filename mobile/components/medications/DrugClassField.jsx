@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Field from '@/components/ui/Field';
@@ -6,16 +7,15 @@ import ListGroup from '@/components/ui/ListGroup';
 import PickerButton from '@/components/ui/PickerButton';
 import RadioRow from '@/components/ui/RadioRow';
 import Sheet from '@/components/ui/Sheet';
-import { useGuardedSheet } from '@/hooks/useGuardedSheet';
 import { describeDrugClass, DRUG_CLASSES, getExampleName } from './medicationLabels';
 
 export default function DrugClassField({ value, onChange }) {
 	const { t } = useTranslation('medications');
-	const { isOpen, setSheetOpen, tapGuard } = useGuardedSheet();
+	const [isOpen, setIsOpen] = useState(false);
 	const label = t('drugClass.label');
 
 	function selectClass(drugClass) {
-		setSheetOpen(false);
+		setIsOpen(false);
 		onChange(drugClass);
 	}
 
@@ -37,16 +37,15 @@ export default function DrugClassField({ value, onChange }) {
 				label={describeDrugClass(value)}
 				trailingIcon={ChevronDown}
 				className="justify-between"
-				onPress={() => setSheetOpen(true)}
+				onPress={() => setIsOpen(true)}
 			/>
 			{isOpen && (
-				<Sheet title={label} onClose={() => setSheetOpen(false)}>
+				<Sheet title={label} onClose={() => setIsOpen(false)}>
 					<View role="radiogroup" aria-label={label}>
 						<ListGroup>{[null, ...DRUG_CLASSES].map(renderOption)}</ListGroup>
 					</View>
 				</Sheet>
 			)}
-			{tapGuard}
 		</Field>
 	);
 }

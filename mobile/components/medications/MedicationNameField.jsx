@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import Button from '@/components/ui/Button';
 import ListGroup from '@/components/ui/ListGroup';
-import { useRepeatedTapGuard } from '@/hooks/useRepeatedTapGuard';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import MedicationNameInput from './MedicationNameInput';
 import MedicationOptionRow from './MedicationOptionRow';
 
@@ -21,7 +21,6 @@ export default function MedicationNameField({
 }) {
 	const { t } = useTranslation('medications');
 	const [settledName, setSettledName] = useState(value || null);
-	const [tapGuard, startTapGuard] = useRepeatedTapGuard();
 	const typedMedication = { name: value };
 
 	const matches = value.trim()
@@ -73,7 +72,6 @@ export default function MedicationNameField({
 					))}
 				</ListGroup>
 			)}
-			{tapGuard}
 		</View>
 	);
 }

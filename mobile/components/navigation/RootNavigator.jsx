@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { useNotificationNavigation } from '@/components/inbox/useNotificationNavigation';
-import OnboardingExitGuard from '@/components/onboarding/OnboardingExitGuard';
 import { useAccount, useSession } from '@/context/SessionContext';
 import { createQueryClient } from '@/lib/queryClient';
 import OverlayProvider from './OverlayProvider';
@@ -11,7 +10,6 @@ import StackLayout from './StackLayout';
 export default function RootNavigator() {
 	const account = useAccount();
 	const isOnboarded = useSession((session) => session.displayProfile.onboardingCompleted);
-	const isOnboarding = account !== null && !isOnboarded;
 	const [signedOutQueryClient] = useState(createQueryClient);
 	useNotificationNavigation();
 	return (
@@ -23,14 +21,13 @@ export default function RootNavigator() {
 						<Stack.Screen name="(details)" />
 						<Stack.Screen name="(sheets)" />
 					</Stack.Protected>
-					<Stack.Protected guard={isOnboarding}>
+					<Stack.Protected guard={account !== null && !isOnboarded}>
 						<Stack.Screen name="onboarding" />
 					</Stack.Protected>
 					<Stack.Protected guard={account === null}>
 						<Stack.Screen name="(auth)" />
 					</Stack.Protected>
 				</StackLayout>
-				<OnboardingExitGuard isOnboarding={isOnboarding} />
 			</OverlayProvider>
 		</QueryClientProvider>
 	);

@@ -8,6 +8,7 @@ import { Platform, View } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Pressable from '@/components/ui/Pressable';
 import Text from '@/components/ui/Text';
+import { clearLastPress } from '@/stores/tapGuardStore';
 
 export const TAB_ICONS = {
 	index: House,
@@ -24,6 +25,8 @@ export default function TabBar({ state, navigation, bottomInset }) {
 	const { t } = useTranslation();
 
 	function selectTab(route, isSelected) {
+		// The tab bar keeps its position, so the next tap on it is deliberate.
+		clearLastPress();
 		navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
 		if (!isSelected) navigation.navigate(route.name);
 	}

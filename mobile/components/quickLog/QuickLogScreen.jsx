@@ -7,7 +7,6 @@ import { useDeleteAttack } from '@/components/attacks/useDeleteAttack';
 import ChipSections from '@/components/chips/ChipSections';
 import DoseChips from '@/components/doses/DoseChips';
 import Button from '@/components/ui/Button';
-import RepeatedTapGuard from '@/components/ui/RepeatedTapGuard';
 import Screen from '@/components/ui/Screen';
 import { loadAttackDetail } from '@/database/attackRepository';
 import { deleteAttack } from '@/database/attackWrites';
@@ -60,40 +59,34 @@ export default function QuickLogScreen({ startedAttack }) {
 
 	const painField = <FirstPainField attack={attack} storedLevel={painPoints[0]?.level} />;
 	return (
-		<>
-			<Screen
-				kind="sheet"
-				title={t('quickLog.title')}
-				headerAccessory={
-					<Button
-						variant="link"
-						size="small"
-						tone="muted"
-						label={t('quickLog.discard')}
-						onPress={handleDiscard}
-					/>
-				}
-				footer={
-					<>
-						{canPinCard && painField}
-						<Button label={t('save')} onPress={goHome} />
-					</>
-				}
-			>
-				{!canPinCard && painField}
-				<StartTimeField
-					loggedAt={startedAttack.startAt}
-					painPoints={painPoints}
-					value={attack.startAt}
-					onChange={(startAt) => saveChanges({ startAt })}
+		<Screen
+			kind="sheet"
+			title={t('quickLog.title')}
+			headerAccessory={
+				<Button
+					variant="link"
+					size="small"
+					tone="muted"
+					label={t('quickLog.discard')}
+					onPress={handleDiscard}
 				/>
-				<DoseChips attack={attack} doses={doses} />
-				<ChipSections
-					values={attack}
-					onChange={(field, chips) => saveChanges({ [field]: chips })}
-				/>
-			</Screen>
-			<RepeatedTapGuard />
-		</>
+			}
+			footer={
+				<>
+					{canPinCard && painField}
+					<Button label={t('save')} onPress={goHome} />
+				</>
+			}
+		>
+			{!canPinCard && painField}
+			<StartTimeField
+				loggedAt={startedAttack.startAt}
+				painPoints={painPoints}
+				value={attack.startAt}
+				onChange={(startAt) => saveChanges({ startAt })}
+			/>
+			<DoseChips attack={attack} doses={doses} />
+			<ChipSections values={attack} onChange={(field, chips) => saveChanges({ [field]: chips })} />
+		</Screen>
 	);
 }

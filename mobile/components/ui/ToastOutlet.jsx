@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useTheme } from '@/context/ThemeContext';
+import { startTapGuard } from '@/stores/tapGuardStore';
 import { hideToast, useToastStore } from '@/stores/toastStore';
 import Button from './Button';
 import Row from './Row';
@@ -9,6 +10,7 @@ import Text from './Text';
 
 function ToastCard({ toast: { message, isError, action }, onLayout }) {
 	function runAction() {
+		startTapGuard();
 		hideToast();
 		action.onPress();
 	}
