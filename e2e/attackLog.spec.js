@@ -14,20 +14,33 @@ async function pickDate(page, label, dayName) {
 	await getButton(page, dayName).click();
 }
 
-test('acceptance checks 2 and 3: five taps and Save record 6, 8, 4 with a peak of 8', async ({
+async function logAttack(page, level) {
+	await getButton(page, 'Log attack').click();
+	await setPain(page, level);
+	await getButton(page, 'Save').click();
+}
+
+test('acceptance check 2: Log attack and pain 6 give an attack in progress with one pain point', async ({
+	openApp,
+}) => {
+	const page = await openApp(await createMember());
+	await expect(getText(page, 'No attacks logged yet')).toBeVisible();
+	const buttonBox = await getButton(page, 'Log attack').boundingBox();
+
+	await logAttack(page, 6);
+	await expect(getText(page, 'Attack in progress')).toBeVisible();
+	await expect(getText(page, 'Moderate, just now')).toBeVisible();
+	expect(await getButton(page, 'Log attack').boundingBox()).toEqual(buttonBox);
+	await getButton(page, /^Attack in progress/).click();
+	await expect(getPainChart(page)).toHaveAccessibleName(/^Pain 6 at [^,]+$/);
+});
+
+test('acceptance check 3: pain points 8 and 4 give a timeline of 6, 8, 4 with a peak of 8', async ({
 	openApp,
 }) => {
 	const member = await createMember();
 	const page = await openApp(member);
-	await expect(getText(page, 'No attacks logged yet')).toBeVisible();
-	const buttonBox = await getButton(page, 'Log attack').boundingBox();
-
-	await getButton(page, 'Log attack').click();
-	await setPain(page, 6);
-	await getButton(page, 'Save').click();
-	await expect(getText(page, 'Attack in progress')).toBeVisible();
-	await expect(getText(page, 'Moderate, just now')).toBeVisible();
-	expect(await getButton(page, 'Log attack').boundingBox()).toEqual(buttonBox);
+	await logAttack(page, 6);
 	await getButton(page, 'Add pain point 8').click();
 	await getButton(page, 'Add pain point 4').click();
 	await getButton(page, 'End attack').click();
@@ -151,9 +164,7 @@ test('an attack edited across a month boundary in Los Angeles counts two days in
 		now: '2026-02-10T12:00:00-08:00',
 		timezoneId: 'America/Los_Angeles',
 	});
-	await getButton(page, 'Log attack').click();
-	await setPain(page, 6);
-	await getButton(page, 'Save').click();
+	await logAttack(page, 6);
 	await getButton(page, 'End attack').click();
 	await getButton(page, /10 February: attack/).click();
 	await getButton(page, 'Edit').click();
