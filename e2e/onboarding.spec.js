@@ -43,8 +43,12 @@ test('onboarding saves each answer, asks for a permission only on its switch, an
 	await expect(getText(page, /used only to show air pressure/)).toBeVisible();
 	await getButton(page, 'Back').click();
 	await expect(nameInput).toHaveValue(/Maya/);
+	const getSavedName = async () => (await callApi(member, 'GET', '/me')).displayName;
+	await expect.poll(getSavedName).toBe('Maya');
 	await nameInput.clear();
-	await expect(getButton(page, 'Skip this step')).toBeHidden();
+	await getButton(page, 'Skip this step').click();
+	await expect.poll(getSavedName).toBeNull();
+	await getButton(page, 'Back').click();
 	await nameInput.fill('Maya');
 	await getButton(page, 'Continue').click();
 	expect(await listPermissionRequests(page)).toEqual([]);

@@ -8,7 +8,7 @@ export const longitudeSchema = z.number().check(z.gte(-180), z.lte(180));
 /** The body of `PATCH /me`. Any other key is an error. */
 export const profileChangesSchema = z.partial(
 	z.strictObject({
-		displayName: displayNameSchema,
+		displayName: z.nullable(displayNameSchema),
 		onboardingCompleted: z.boolean(),
 		guidelinesAccepted: z.boolean(),
 		theme: z.enum(['dark', 'light', 'system']),

@@ -1,6 +1,5 @@
 import {
 	codeRequestSchema,
-	displayNameSchema,
 	emailSchema,
 	idSchema,
 	latitudeSchema,
@@ -24,7 +23,7 @@ const LOOPBACK_ADDRESS_PATTERN = /^(::1$|(::ffff:)?127\.)/;
 const memberRequestSchema = z.partial(
 	z.object({
 		email: emailSchema,
-		profile: z.extend(profileChangesSchema, { displayName: z.nullish(displayNameSchema) }),
+		profile: profileChangesSchema,
 		records: z.array(z.unknown()),
 		isModerator: z.boolean(),
 	}),

@@ -4,7 +4,7 @@ import { users } from '../account/tables.js';
 import { HttpError } from '../http/HttpError.js';
 import { readPage } from '../http/pagination.js';
 import { getStoredPost } from './postQueries.js';
-import { getPostContentFields, spaceName } from './postView.js';
+import { getPostContentFields, memberName, spaceName } from './postView.js';
 import { serializePostContent } from './serializePost.js';
 import { blocks, posts } from './tables.js';
 
@@ -13,7 +13,7 @@ function selectBlocks(database, userId, fields) {
 		.select({
 			...fields,
 			block: { id: blocks.id, createdAt: blocks.createdAt },
-			memberName: users.displayName,
+			memberName,
 			post: getPostContentFields(posts, userId),
 			spaceName,
 		})

@@ -7,6 +7,9 @@ import { blocks, follows, posts, savedPosts, spaceModerators, spaces } from './t
 /** `posts` under a second name, for joining a reply to the first post of its thread. */
 export const threads = alias(posts, 'threads');
 
+/** The name that others see for a selected row of `users`, whose `displayName` may be removed. */
+export const memberName = sql`coalesce(display_name, 'Member')`;
+
 /** The name of the space of a selected row of `posts`. */
 export const spaceName = sql`(select name from ${spaces} where ${eq(spaces.id, posts.spaceId)})`;
 
@@ -67,7 +70,7 @@ export function getPostContentFields(post, viewerId) {
 		state: post.state,
 		body: post.body,
 		anonymous: post.anonymous,
-		authorName: sql`(select display_name from ${users} where ${eq(users.id, post.namedAuthorId)})`,
+		authorName: sql`(select ${memberName} from ${users} where ${eq(users.id, post.namedAuthorId)})`,
 		isAuthorModerator: isSpaceModerator(post.namedAuthorId, post.spaceId),
 		isBlocked: isPostBlocked(post, viewerId),
 	};

@@ -3,7 +3,6 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import DisplayNameField from '@/components/settings/DisplayNameField';
 import { useDisplayNameForm } from '@/components/settings/useDisplayNameForm';
-import { useProfile } from '@/hooks/useProfile';
 import StepScreen from './StepScreen';
 import { useOnboardingStep } from './useOnboardingStep';
 
@@ -11,8 +10,7 @@ export default function NameStep() {
 	const { control, saveName } = useDisplayNameForm();
 	const step = useOnboardingStep('name', saveName);
 	const displayName = useWatch({ control, name: 'displayName' });
-	// A saved name cannot be removed, so clearing the field does not make the step skippable.
-	const isAnswered = useProfile().displayName !== null || displayName.trim() !== '';
+	const isAnswered = displayName.trim() !== '';
 	const errorMessage = useFormState({ control }).errors.displayName?.message;
 	const scrollRef = useRef(null);
 	const fieldOffsetRef = useRef(0);

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import Button from '@/components/ui/Button';
 import ListRow from '@/components/ui/ListRow';
 import Sheet from '@/components/ui/Sheet';
+import Text from '@/components/ui/Text';
+import { useProfile } from '@/hooks/useProfile';
 import { confirmDiscard } from '@/stores/overlayStore';
 import DisplayNameField from './DisplayNameField';
 import { useDisplayNameForm } from './useDisplayNameForm';
 
 function DisplayNameSheet({ onClose }) {
 	const { t } = useTranslation('settings');
+	const { displayName } = useProfile();
 	const { control, saveName } = useDisplayNameForm();
 
 	async function handleSubmit() {
@@ -26,6 +29,11 @@ function DisplayNameSheet({ onClose }) {
 			footer={<Button label={t('save')} onPress={handleSubmit} />}
 		>
 			<DisplayNameField control={control} autoFocus onSubmitEditing={handleSubmit} />
+			{displayName !== null && (
+				<Text variant="secondary" tone="muted">
+					{t('displayName.removal')}
+				</Text>
+			)}
 		</Sheet>
 	);
 }

@@ -3,7 +3,6 @@ import * as z from 'zod/mini';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
-const requiredNameSchema = z.object({ displayName: displayNameSchema });
 const optionalNameSchema = z.object({
 	displayName: z.pipe(z.string().check(z.trim()), z.union([z.literal(''), displayNameSchema])),
 });
@@ -12,17 +11,20 @@ const optionalNameSchema = z.object({
  * Runs the form of `DisplayNameField`.
  *
  * @returns {{ control: object, saveName: () => Promise<boolean> }} `saveName` resolves to false, and
- *   shows the error, for an invalid name. A member without a name may leave the field empty.
+ *   shows the error, for an invalid name. An empty field removes the name.
  */
 export function useDisplayNameForm() {
 	const { displayName } = useProfile();
 	const updateProfile = useUpdateProfile();
-	const form = useSchemaForm(displayName ? requiredNameSchema : optionalNameSchema, {
-		displayName: displayName ?? '',
-	});
+	const form = useSchemaForm(optionalNameSchema, { displayName: displayName ?? '' });
+
+	function applyValues(values) {
+		if (values.displayName || displayName)
+			updateProfile({ displayName: values.displayName || null });
+	}
 
 	async function saveName() {
-		await form.handleSubmit((changes) => changes.displayName && updateProfile(changes))();
+		await form.handleSubmit(applyValues)();
 		return !form.getFieldState('displayName').invalid;
 	}
 

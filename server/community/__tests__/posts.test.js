@@ -69,6 +69,19 @@ describe('POST /posts', () => {
 		assert.equal((await sendPost(member, { anonymous: true })).status, 201);
 	});
 
+	it('shows "Member" on the named posts and blocks of a member who removed their name', async () => {
+		const { author, reader, publishPost, sendPost } = await createTestCommunity(server);
+		const { id } = await publishPost(author);
+		assert.equal((await author.patch('/me', { displayName: null })).body.displayName, null);
+		assert.deepEqual((await getBody(reader, `/posts/${id}`)).post.author, {
+			type: 'member',
+			displayName: 'Member',
+			isModerator: false,
+		});
+		assert.equal((await reader.post(`/posts/${id}/block`)).body.displayName, 'Member');
+		assertErrorResponse(await sendPost(author), 403, 'display_name_required');
+	});
+
 	it('refuses a space without a moderator', async () => {
 		const { author, sendPost } = await createTestCommunity(server);
 		const [space] = (await getBody(author, '/spaces')).items;
