@@ -1,19 +1,29 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import Pressable from '@/components/ui/Pressable';
 import { useOverlayStore } from '@/stores/overlayStore';
 import { startTapGuard, stopTapGuard, useTapGuardStore } from '@/stores/tapGuardStore';
 
 const TAP_INTERVAL_MS = 350;
-const GUARD_SIZE = 112;
+const AREA_SIZE = 112;
+
+const getAreaStyle = ({ x, y }) => ({
+	left: x - AREA_SIZE / 2,
+	top: y - AREA_SIZE / 2,
+	width: AREA_SIZE,
+	height: AREA_SIZE,
+});
 
 /**
  * Covers the area around a press that changed the route, a sheet or the dialog, until no tap has
- * followed for `TAP_INTERVAL_MS`. The rest of a double tap therefore presses no new control.
+ * followed for `TAP_INTERVAL_MS`. The rest of a double tap therefore presses no new control. A dialog
+ * is covered whole, because no answer that fast is deliberate.
  */
 export default function TapGuard() {
 	const pathname = usePathname();
 	const position = useTapGuardStore((state) => state.position);
+	const hasDialog = useOverlayStore((state) => state.dialog !== null);
 
 	useLayoutEffect(() => startTapGuard(), [pathname]);
 	useEffect(() => useOverlayStore.subscribe(startTapGuard), []);
@@ -32,12 +42,7 @@ export default function TapGuard() {
 			onPress={startTapGuard}
 			// In a browser the app's root need not start at the page's origin.
 			className="absolute web:fixed"
-			style={{
-				left: position.x - GUARD_SIZE / 2,
-				top: position.y - GUARD_SIZE / 2,
-				width: GUARD_SIZE,
-				height: GUARD_SIZE,
-			}}
+			style={hasDialog ? StyleSheet.absoluteFill : getAreaStyle(position)}
 		/>
 	);
 }
