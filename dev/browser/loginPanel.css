@@ -12,6 +12,10 @@
 		13px/1.5 system-ui,
 		sans-serif;
 }
+/* In a narrow window the open panel lies between the form and its button. */
+#login-panel[open] {
+	top: clamp(8px, 100vh - 440px, 320px);
+}
 #login-panel summary {
 	padding: 4px 0;
 	cursor: pointer;
@@ -29,7 +33,8 @@
 	font-size: 24px;
 }
 @media (min-width: 1000px) {
-	#login-panel {
+	#login-panel,
+	#login-panel[open] {
 		top: 24px;
 		right: auto;
 		left: calc(50% + 220px);
