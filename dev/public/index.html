@@ -39,10 +39,6 @@
 					width: 390px;
 					border-inline: 1px solid #8884;
 				}
-				[role='alertdialog'] {
-					align-self: center;
-					width: 358px;
-				}
 			}
 		</style>
 	</head>

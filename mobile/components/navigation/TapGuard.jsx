@@ -40,8 +40,8 @@ export default function TapGuard() {
 			tabIndex={-1}
 			testID="tap-guard"
 			onPress={startTapGuard}
-			// In a browser the app's root need not start at the page's origin.
-			className="absolute web:fixed"
+			// In a browser the root may be offset in the page, and a dialog disables pointer events.
+			className="absolute web:pointer-events-auto web:fixed"
 			style={hasDialog ? StyleSheet.absoluteFill : getAreaStyle(position)}
 		/>
 	);
