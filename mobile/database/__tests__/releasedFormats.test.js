@@ -10,10 +10,13 @@ import { syncQueue } from '../tables';
 
 const readFixture = (fileName) => readFileSync(`${__dirname}/fixtures/${fileName}`, 'utf8');
 
+function omitDerivedFields({ earlySignId, outcome, ...record }) {
+	if (record.type === 'earlySign') delete record.attackId;
+	return record;
+}
+
 const exportText = readFixture('export-version-1.json');
-const expectedRecords = flattenTrackingLog(JSON.parse(exportText)).map(
-	({ earlySignId, outcome, ...storedFields }) => storedFields,
-);
+const expectedRecords = flattenTrackingLog(JSON.parse(exportText)).map(omitDerivedFields);
 
 function openScript(script) {
 	return openDatabase(createSqliteConnection(new Database(':memory:').exec(script)));
