@@ -18,9 +18,9 @@ export function useDisplayNameForm() {
 	const updateProfile = useUpdateProfile();
 	const form = useSchemaForm(optionalNameSchema, { displayName: displayName ?? '' });
 
-	function applyValues(values) {
+	async function applyValues(values) {
 		if (values.displayName || displayName)
-			updateProfile({ displayName: values.displayName || null });
+			await updateProfile({ displayName: values.displayName || null });
 	}
 
 	async function saveName() {
