@@ -9,6 +9,9 @@ const REPEATED_LEVEL_WINDOW_MS = MINUTE_MS;
 
 const getStatus = (endAt) => (endAt ? 'ended' : 'in_progress');
 
+const getTimeAfter = (lastEventAt, now) =>
+	compareEventTimes(now, lastEventAt) > 0 ? now : shiftEventTime(lastEventAt, 1);
+
 /**
  * Returns the time of a one-tap write to an attack: now, or 1 ms after its latest event when
  * another device's clock is ahead.
@@ -19,9 +22,7 @@ const getStatus = (endAt) => (endAt ? 'ended' : 'in_progress');
  */
 export async function getNextEventTime(writer, attack) {
 	const { lastEventAt } = await loadAttackEvents(writer.transaction, attack);
-	return compareEventTimes(writer.now, lastEventAt) > 0
-		? writer.now
-		: shiftEventTime(lastEventAt, 1);
+	return getTimeAfter(lastEventAt, writer.now);
 }
 
 /**
@@ -80,14 +81,15 @@ export async function updateAttack(writer, attackId, changes) {
  * @returns {Promise<object>} The pain point.
  */
 export async function addPainPoint(writer, attack, level) {
-	const lastPoint = (await loadAttackEvents(writer.transaction, attack)).painPoints.at(-1);
+	const { painPoints, lastEventAt } = await loadAttackEvents(writer.transaction, attack);
+	const lastPoint = painPoints.at(-1);
 	const isRepeated =
 		lastPoint?.level === level &&
 		compareEventTimes(writer.now, lastPoint.at) < REPEATED_LEVEL_WINDOW_MS;
 	if (isRepeated) return lastPoint;
 	return writer.create('painPoint', {
 		attackId: attack.id,
-		at: await getNextEventTime(writer, attack),
+		at: getTimeAfter(lastEventAt, writer.now),
 		level,
 	});
 }
@@ -142,10 +144,12 @@ export async function endAttack(writer, attack, chosenEndAt) {
  */
 export async function shiftAttackEvents(writer, attack, durationMs) {
 	const { painPoints, doses } = await loadAttackEvents(writer.transaction, attack);
-	for (const { id, at } of painPoints)
-		await writer.update(id, { at: shiftEventTime(at, durationMs) });
-	for (const { id, takenAt } of doses)
-		await writer.update(id, { takenAt: shiftEventTime(takenAt, durationMs) });
+	await writer.updateMany(
+		new Map([
+			...painPoints.map(({ id, at }) => [id, { at: shiftEventTime(at, durationMs) }]),
+			...doses.map(({ id, takenAt }) => [id, { takenAt: shiftEventTime(takenAt, durationMs) }]),
+		]),
+	);
 }
 
 /**
